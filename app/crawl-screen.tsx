@@ -1,0 +1,3 @@
+export function CrawlScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PointEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SearchScreen(_: { onClose(): void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PointDataCard(): null {
+  return null;
+}

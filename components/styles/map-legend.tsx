@@ -1,0 +1,3 @@
+export function MapLegend(): null {
+  return null;
+}

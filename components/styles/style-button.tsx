@@ -1,0 +1,3 @@
+export function StyleButton(): null {
+  return null;
+}

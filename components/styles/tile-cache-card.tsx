@@ -1,0 +1,3 @@
+export function TileCacheCard(): null {
+  return null;
+}

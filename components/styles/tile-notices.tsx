@@ -1,0 +1,3 @@
+export function TileNotices(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface WeatherSource {
+  get(lat2dp: number, lon2dp: number): Promise<unknown>;
+}
