@@ -1,0 +1,96 @@
+import type { WorldPoint } from '@/lib/geo/mercator';
+
+import { hash, noise } from './chance';
+import { isOnLand } from './outlines';
+import { boundsOf, gap, KM, overlap, type Bounds, type Shape } from './plane';
+import { TOWNS, type Town } from './towns';
+
+/** Every town shares one tilted, gently bent street grid, so neighbouring suburbs join up. */
+const BLOCK = 0.15 * KM;
+const TILT_COS = Math.cos(-0.2);
+const TILT_SIN = Math.sin(-0.2);
+
+/** A square of the grid that lies in a town. */
+export interface Block {
+  column: number;
+  row: number;
+  isPark: boolean;
+}
+
+/** Streets cross where both numbers are whole. */
+export function gridPoint(column: number, row: number): WorldPoint {
+  const across = (column + 0.7 * Math.sin(row / 7 + Math.sin(column / 19))) * BLOCK;
+  const down = (row + 0.7 * Math.sin(column / 9 + Math.sin(row / 23))) * BLOCK;
+  return { x: across * TILT_COS - down * TILT_SIN, y: across * TILT_SIN + down * TILT_COS };
+}
+
+/** The column (as x) and row (as y) of a crossing within about a block of the point. */
+export function crossingNear({ x, y }: WorldPoint): WorldPoint {
+  return {
+    x: Math.round((x * TILT_COS + y * TILT_SIN) / BLOCK),
+    y: Math.round((y * TILT_COS - x * TILT_SIN) / BLOCK),
+  };
+}
+
+const reaches = TOWNS.map((town) => ({ town, bounds: boundsOf([town], 1.3 * town.radius + 2 * BLOCK) }));
+
+export const townsIn = (bounds: Bounds): Town[] =>
+  reaches.filter((reach) => overlap(reach.bounds, bounds)).map(({ town }) => town);
+
+/** Stretches or shrinks a town's radius here, so that no town is a circle. */
+export const sprawl = ({ x, y }: WorldPoint): number => 1 + 0.28 * noise(x / (1.4 * KM), y / (1.4 * KM));
+
+export function blocksIn(bounds: Bounds): Block[] {
+  const towns = townsIn(bounds);
+  if (towns.length === 0) return [];
+  const corners = [bounds.left, bounds.right].flatMap((x) =>
+    [bounds.top, bounds.bottom].map((y) => ({ x, y })),
+  );
+  const grid = boundsOf(corners.map(crossingNear), 2);
+  const blocks: Block[] = [];
+  for (let column = grid.left; column <= grid.right; column++) {
+    for (let row = grid.top; row <= grid.bottom; row++) {
+      const centre = gridPoint(column + 0.5, row + 0.5);
+      const reach = sprawl(centre);
+      if (towns.some((town) => gap(town, centre) < town.radius * reach) && isOnLand(centre)) {
+        blocks.push({ column, row, isPark: noise(column / 8, row / 8) > 0.68 });
+      }
+    }
+  }
+  return blocks;
+}
+
+/** An unbroken stretch of one line of the grid. */
+export interface Street extends Shape {
+  /** Which row or column it follows. */
+  line: number;
+  /** The column or row of its first crossing. */
+  start: number;
+}
+
+/** The streets around some blocks. */
+export function streetsAround(blocks: Block[]): Street[] {
+  return [true, false].flatMap((runsEast) => {
+    const streets: Omit<Street, 'bounds'>[] = [];
+    const latest = new Map<number, (typeof streets)[number]>();
+    const inOrder = runsEast ? blocks : [...blocks].sort((a, b) => a.row - b.row);
+    for (const { column, row, isPark } of inOrder) {
+      const [step, side] = runsEast ? [column, row] : [row, column];
+      for (const line of [side, side + 1]) {
+        if (!isAvenue(line) && (isPark || hash(line, step >> 1, Number(runsEast)) < 0.16)) continue;
+        let street = latest.get(line);
+        if (!street || street.start + street.points.length <= step) {
+          street = { line, start: step, points: [] };
+          streets.push(street);
+          latest.set(line, street);
+        }
+        for (let next = street.start + street.points.length; next <= step + 1; next++) {
+          street.points.push(runsEast ? gridPoint(next, line) : gridPoint(line, next));
+        }
+      }
+    }
+    return streets.map((street) => ({ ...street, bounds: boundsOf(street.points) }));
+  });
+}
+
+export const isAvenue = (line: number): boolean => line % 8 === 0;
