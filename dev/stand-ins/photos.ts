@@ -1,0 +1,5 @@
+import type { PhotoServices } from '@/lib/saved/photo-services';
+
+export function createBrowserPhotos(): PhotoServices {
+  return {};
+}
