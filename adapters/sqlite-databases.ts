@@ -2,6 +2,8 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindParams } from 'e
 
 import type { DatabaseFiles } from '@/lib/db/database';
 
+const SIDE_FILES = ['-wal', '-shm', '-journal'];
+
 export const sqliteDatabases: DatabaseFiles = {
   async open(name) {
     // Without a connection of its own, Android shares one handle among opens and closes it when any is collected.
@@ -13,5 +15,9 @@ export const sqliteDatabases: DatabaseFiles = {
       close: () => db.closeAsync(),
     };
   },
-  remove: (name) => deleteDatabaseAsync(name),
+  async remove(name) {
+    // expo-sqlite deletes only the file named, and rejects if it is missing, as these are after a clean close.
+    await Promise.allSettled(SIDE_FILES.map((suffix) => deleteDatabaseAsync(name + suffix)));
+    await deleteDatabaseAsync(name);
+  },
 };
