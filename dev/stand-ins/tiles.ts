@@ -1,4 +1,8 @@
 import type { TileServices } from '@/lib/tiles/services';
+import { parseTileSources } from '@/lib/tiles/sources';
+
+import { browserTileFiles } from './tile-files';
+import { sampleTileSources } from './tile-sources';
 
 interface Options {
   /** Where the stand-in services are. */
@@ -7,6 +11,11 @@ interface Options {
   googleDrawn: boolean;
 }
 
-export function createBrowserTiles(_: Options): TileServices {
-  return {};
+export function createBrowserTiles({ servicesUrl, googleDrawn }: Options): TileServices {
+  return {
+    sources: parseTileSources(sampleTileSources(servicesUrl, googleDrawn)),
+    files: browserTileFiles,
+    readsLevelBelow: false,
+    userAgent: null,
+  };
 }
