@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { NearestGroup } from '@/constants/categories';
 import { boxAround, type Box } from '@/lib/geo/box';
 import { distanceM, type Position } from '@/lib/geo/sphere';
-import { centreInFrame, fitInFrame, type Frame } from '@/lib/map/framing';
+import { centreInFrame, coveredHeight, fitInFrame, type Frame } from '@/lib/map/framing';
 import type { MapLine, MapMarker } from '@/lib/map/scene';
 import { clampZoom, type Camera, type Viewport } from '@/lib/map/viewport';
 import type { Place } from '@/lib/points/place';
@@ -41,8 +41,6 @@ interface MapState {
   following: boolean;
   origin: Origin;
   selection: Selection | null;
-  /** How much of the map's foot lies under the Nearest buttons or the point sheet. */
-  coveredHeight: number;
   overlays: Readonly<Record<string, Overlay>>;
 }
 
@@ -59,7 +57,6 @@ export interface MapStore extends StoreApi<MapState> {
   zoomBy(levels: number): void;
   follow(): void;
   setOverlay(name: string, overlay: Overlay): void;
-  setCoveredHeight(height: number): void;
   viewChanged(view: Viewport, settled: boolean): void;
   dragged(): void;
 }
@@ -72,7 +69,6 @@ export function createMapStore({ location }: Pick<Core, 'location'>): MapStore {
     following: true,
     origin: { lat: CONTINENT.lat, lon: CONTINENT.lon, source: 'map-centre' },
     selection: null,
-    coveredHeight: 0,
     overlays: {},
   }));
   const { getState, setState } = store;
@@ -88,9 +84,13 @@ export function createMapStore({ location }: Pick<Core, 'location'>): MapStore {
   }
 
   function applyHeld(): void {
-    const { view, coveredHeight } = getState();
+    const { view, selection } = getState();
     if (!held || !view) return;
-    const clear = { width: view.width, height: view.height, coveredHeight };
+    const clear = {
+      width: view.width,
+      height: view.height,
+      coveredHeight: coveredHeight(view.height, selection !== null),
+    };
     const camera = centreInFrame(held(clear), clear);
     moveTo(camera, camera.zoom);
   }
@@ -112,12 +112,12 @@ export function createMapStore({ location }: Pick<Core, 'location'>): MapStore {
 
   location.subscribe(({ fix, live }, previous) => {
     if (!fix) return;
-    const { origin, following, settled } = getState();
+    const { origin, following } = getState();
     const source = live ? 'fix' : 'last-fix';
     const moved = fix.lat !== origin.lat || fix.lon !== origin.lon;
     if (moved || source !== origin.source) setState({ origin: { lat: fix.lat, lon: fix.lon, source } });
     if (following && !previous.fix) moveTo(fix, DRIVING_ZOOM);
-    else if (following && (moved || !settled)) moveTo(fix, heading.zoom);
+    else if (following && moved) moveTo(fix, heading.zoom);
   });
 
   return {
@@ -152,11 +152,6 @@ export function createMapStore({ location }: Pick<Core, 'location'>): MapStore {
     },
     follow: () => follow(Math.max(heading.zoom, DRIVING_ZOOM)),
     setOverlay: (name, overlay) => setState({ overlays: { ...getState().overlays, [name]: overlay } }),
-    setCoveredHeight(coveredHeight) {
-      if (coveredHeight === getState().coveredHeight) return;
-      setState({ coveredHeight });
-      applyHeld();
-    },
     viewChanged(view, settled) {
       const { origin, selection, view: before } = getState();
       setState({ view, settled });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type PressableProps, type ViewStyle } from 'react-native';
 
 import { BORDER, COLOR, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import type { BadgeId } from '@/lib/points/badge';
@@ -8,7 +8,7 @@ import { TagBadge } from './tag-badge';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface Props {
+interface Props extends Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction' | 'testID'> {
   badge: BadgeId;
   name: string;
   /** The second line. */
@@ -21,7 +21,6 @@ interface Props {
   /** Controls of their own, before and after the part that `onPress` answers for. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  testID?: string;
 }
 
 /** The outline of a row in any list. */
@@ -33,11 +32,11 @@ export const ROW_FRAME: ViewStyle = {
 };
 
 export function PlaceRow(props: Props): ReactElement {
-  const { badge, name, detail, warns, figure, onPress, leading, trailing, testID } = props;
+  const { badge, name, detail, warns, figure, onPress, leading, trailing, ...rest } = props;
   return (
     <View style={styles.row}>
       {leading}
-      <Touchable onPress={() => onPress()} style={styles.main} testID={testID}>
+      <Touchable onPress={() => onPress()} style={styles.main} {...rest}>
         <TagBadge badge={badge} />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>

@@ -12,9 +12,11 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** Lays the options out as a grid. */
+  columns?: number;
 }
 
-export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Segmented<Value>({ label, options, value, onChange, columns }: Props<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -25,7 +27,11 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[
+              styles.segment,
+              columns !== undefined && { width: `${90 / columns}%` },
+              chosen && styles.chosen,
+            ]}
           >
             <Text variant="smallBold" color={chosen ? COLOR.surface : COLOR.primary} centred>
               {option.label}

@@ -23,6 +23,8 @@ interface Props {
   footer?: ReactNode;
   onClose(): void;
   closeTestID?: string;
+  /** A new key starts the content afresh, scrolled to its top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -45,6 +47,7 @@ export function Sheet({
   footer,
   onClose,
   closeTestID,
+  contentKey,
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -82,7 +85,7 @@ export function Sheet({
             </View>
             <IconButton icon="close" label="Close" onPress={onClose} testID={closeTestID} />
           </View>
-          <BottomSheetScrollView contentContainerStyle={styles.content} tabIndex={0}>
+          <BottomSheetScrollView key={contentKey} contentContainerStyle={styles.content} tabIndex={0}>
             {children}
           </BottomSheetScrollView>
           {footer && <Footer>{footer}</Footer>}

@@ -28,6 +28,7 @@ interface DeviceState extends DeviceConditions {
   /** The rest is what the app has asked of the phone. */
   alerts: RaisedAlert[];
   opened: ((Position & { name: string }) | 'settings')[];
+  watching: boolean;
   backgroundTask: boolean;
   awake: boolean;
 }
@@ -37,6 +38,8 @@ type DeviceService =
 
 export interface Device extends StoreApi<DeviceState> {
   services: Pick<Services, DeviceService>;
+  /** Leaves the app for system settings, changes permissions there, and comes back. */
+  changeGrants(change: Partial<Grants>): void;
   /** Hands a fix to the app's watcher, and to `task` while the app has its background task running. */
   deliver(fix: Fix, task?: (fixes: Fix[]) => unknown): void;
 }
@@ -51,6 +54,7 @@ export function createDevice(conditions: Partial<DeviceConditions> = {}): Device
     visible: true,
     alerts: [],
     opened: [],
+    watching: false,
     backgroundTask: false,
     awake: false,
   }));
@@ -72,7 +76,11 @@ export function createDevice(conditions: Partial<DeviceConditions> = {}): Device
     location: {
       watch(onFix) {
         watchers.add(onFix);
-        return () => watchers.delete(onFix);
+        setState({ watching: true });
+        return () => {
+          watchers.delete(onFix);
+          setState({ watching: watchers.size > 0 });
+        };
       },
       startBackground: async () => setState({ backgroundTask: true }),
       stopBackground: async () => setState({ backgroundTask: false }),
@@ -105,6 +113,10 @@ export function createDevice(conditions: Partial<DeviceConditions> = {}): Device
   return {
     ...store,
     services,
+    changeGrants(change) {
+      setState({ visible: false, grants: { ...getState().grants, ...change } });
+      setState({ visible: true });
+    },
     deliver(fix, task) {
       const { visible, backgroundTask } = getState();
       if (visible) watchers.forEach((watcher) => watcher(fix));

@@ -1,5 +1,5 @@
-import { aheadOrBehind, compassWord, formatDistance } from '@/lib/format/distance';
-import { bearingDeg } from '@/lib/geo/sphere';
+import { describeSighting } from '@/lib/format/distance';
+import { sight } from '@/lib/geo/sighting';
 import type { Fix } from '@/lib/location/fix';
 import type { NearbyPoi } from '@/lib/points/place';
 import { hasExpired, HOUR, MINUTE } from '@/lib/time/clock';
@@ -51,10 +51,8 @@ export function decideAlert(
 
 /** As in "Royal Hotel and 2 more" and "4.9 km north-east, ahead". */
 export function alertText(nearest: NearbyPoi, others: number, fix: Fix): { title: string; body: string } {
-  const bearing = bearingDeg(fix, nearest);
-  const side = fix.courseDeg === null ? '' : `, ${aheadOrBehind(bearing, fix.courseDeg)}`;
   return {
     title: others > 0 ? `${nearest.name} and ${others} more` : nearest.name,
-    body: `${formatDistance(nearest.distanceM)} ${compassWord(bearing)}${side}`,
+    body: describeSighting(sight(fix, fix.courseDeg, nearest)),
   };
 }

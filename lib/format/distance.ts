@@ -1,4 +1,5 @@
-import { wrapDegrees, type Position } from '@/lib/geo/sphere';
+import type { Sighting } from '@/lib/geo/sighting';
+import type { Position } from '@/lib/geo/sphere';
 
 import { formatCount } from './quantity';
 
@@ -26,7 +27,7 @@ export function formatDistance(metres: number, precision?: Precision): string {
 const COMPASS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
 
 /** As in "north-east". */
-export function compassWord(bearing: number): string {
+function compassWord(bearing: number): string {
   return COMPASS[Math.round(bearing / 45) % 8] ?? '';
 }
 
@@ -37,9 +38,9 @@ export function compassLetters(bearing: number): string {
     .toUpperCase();
 }
 
-/** Where a bearing lies for someone on this course. */
-export function aheadOrBehind(bearing: number, course: number): 'ahead' | 'behind' {
-  return Math.abs(wrapDegrees(bearing - course)) <= 90 ? 'ahead' : 'behind';
+/** As in "4.9 km north-east, ahead". */
+export function describeSighting({ distanceM, bearing, side }: Sighting): string {
+  return `${formatDistance(distanceM)} ${compassWord(bearing)}${side ? `, ${side}` : ''}`;
 }
 
 export function formatPosition({ lat, lon }: Position): string {

@@ -1,9 +1,10 @@
+import { SIZE, SPACE } from '@/constants/tokens';
 import type { Box } from '@/lib/geo/box';
 import { wrapDegrees } from '@/lib/geo/sphere';
 
 import { cameraFitting, positionAtOffset, type Camera, type Size } from './viewport';
 
-/** The part of the map that nothing covers. */
+/** The map's size, and how much of its foot is covered. */
 export interface Frame extends Size {
   coveredHeight: number;
 }
@@ -13,6 +14,11 @@ const CHIPS_HEIGHT = 56;
 
 /** Room for a marker, and for the buttons down each side, around whatever is fitted. */
 const FIT_MARGIN = { across: 80, down: 48 };
+
+/** How much of the foot of a map this tall lies under the point sheet, or else under the Nearest buttons. */
+export function coveredHeight(mapHeight: number, sheetOpen: boolean): number {
+  return sheetOpen ? Math.round(Math.min(450, mapHeight * 0.66)) : SIZE.nearest + SPACE.sm;
+}
 
 /** The camera that puts this one's position in the middle of the clear part of the map. */
 export function centreInFrame(camera: Camera, frame: Frame): Camera {
