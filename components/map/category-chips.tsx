@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
@@ -39,29 +39,29 @@ function Chip({ category }: { category: Category }): ReactElement {
   );
 }
 
-/** On a phone too narrow for eight full-size targets, the row slides. */
+/** All eight stay in view, so they share the width of a narrow phone. */
 export function CategoryChips(): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      bounces={false}
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.row}>
       {CATEGORY_IDS.map((category) => (
         <Chip key={category} category={category} />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: 2, paddingTop: 4 },
-  target: { width: SIZE.target, height: SIZE.target, alignItems: 'center', justifyContent: 'center' },
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CATEGORY_IDS.length * SIZE.target,
+    marginTop: 4,
+  },
+  target: { flex: 1, height: SIZE.target, justifyContent: 'center' },
   chip: {
-    width: 44,
+    alignSelf: 'stretch',
+    marginHorizontal: 2,
     height: 40,
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   tick: {
     position: 'absolute',
     top: -2,
-    right: -1,
+    right: 0,
     padding: 2.5,
     backgroundColor: COLOR.text,
     borderRadius: RADIUS.round,
