@@ -1,13 +1,15 @@
 import { formatDistance } from '@/lib/format/distance';
-import { formatAge, formatMoment } from '@/lib/format/time';
+import { formatAge, formatDay, noonOf } from '@/lib/format/time';
 import { distanceM, type Position } from '@/lib/geo/sphere';
 import { withinAnswerLimit } from '@/lib/net/answer-limit';
-import { MINUTE, type Clock } from '@/lib/time/clock';
+import type { Clock } from '@/lib/time/clock';
 
 import type { Weather, WeatherSource } from './source';
 
 /** Weather from further off than this says how far. */
 const LOCAL_M = 25_000;
+
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 /** Weather, with where and when it was fetched. */
 export interface WeatherReport extends Weather, Position {
@@ -28,15 +30,22 @@ export async function fetchReport(
   return { lat, lon, fetchedAt: clock.now(), current, daily };
 }
 
-/** As in "Fetched 3 hours ago (today, 7:40 am)". */
+/** As in "3 hours ago". */
 export function describeAge({ fetchedAt }: WeatherReport, now: number): string {
-  // A screen's `now` lags by some seconds.
-  const age = fetchedAt - now > MINUTE ? 'before the phone’s clock changed' : formatAge(now - fetchedAt);
-  return `Fetched ${age} (${formatMoment(fetchedAt, now)})`;
+  return fetchedAt > now ? 'before the clock changed' : formatAge(now - fetchedAt);
 }
 
-/** Null for weather that was fetched nearby. */
-export function describeRemoteness(report: WeatherReport, here: Position): string | null {
+/** Null for weather that is local to the traveller. Without a fix, `here` is the map centre. */
+export function describePlace(report: WeatherReport, here: Position, hasFix: boolean): string | null {
   const awayM = distanceM(report, here);
-  return awayM > LOCAL_M ? `This weather is for a place ${formatDistance(awayM, 'glance')} away.` : null;
+  if (awayM <= LOCAL_M) return hasFix ? null : 'No GPS fix, so this is for the map centre.';
+  return `This is for a place ${formatDistance(awayM, 'glance')} ${hasFix ? 'away' : 'from the map centre'}.`;
+}
+
+/** As in "Today" and "Fri 8". It goes by the date, so an old forecast's first day is never taken for today. */
+export function describeDay(date: string, now: number): string {
+  const noon = new Date(noonOf(date));
+  return formatDay(noon.getTime()) === formatDay(now)
+    ? 'Today'
+    : `${WEEKDAYS[noon.getDay()]} ${noon.getDate()}`;
 }
