@@ -80,13 +80,18 @@ export function createTracksStore(core: Core): TracksStore {
     await drawing.show(key).catch(notices.failed('Couldn’t draw the track'));
   }
 
-  async function load(): Promise<void> {
-    await inTurn(async () => {
-      if (getState().finished) return;
-      setState({ finished: await personal.withSql(reopenTracks), readFailure: null });
-    }).catch((error: unknown) => setState({ readFailure: storageFailure(error) }));
+  async function drawAll(): Promise<void> {
     for (const track of finished()) await draw(track);
   }
+
+  async function readOnce(): Promise<void> {
+    if (getState().finished) return;
+    setState({ finished: await personal.withSql(reopenTracks), readFailure: null });
+    void drawAll();
+  }
+
+  const load = (): Promise<void> =>
+    inTurn(readOnce).catch((error: unknown) => setState({ readFailure: storageFailure(error) }));
 
   function extend(track: Track, point: TrackPoint): void {
     writer.setEnd(track.key, point);
@@ -98,8 +103,7 @@ export function createTracksStore(core: Core): TracksStore {
     if (getState().recording) return;
     if (permissions.getState().location !== 'granted')
       return notices.toast('Allow location to record a track.');
-    const { readFailure } = getState();
-    if (readFailure) throw new Error(readFailure);
+    await readOnce();
     const track = await personal.withSql((sql) => insertTrack(sql, newId(), clock.now()));
     setState({ recording: track });
     pick = createPointPicker((point) => extend(track, point));
