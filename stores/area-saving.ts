@@ -39,7 +39,9 @@ export function createAreaSavingStore(
     dismiss,
     async estimate() {
       const { view } = map.getState();
-      return view ? estimateAreas(services.tiles.sources, parts.cache, settings.getState().mapStyle, view) : [];
+      return view
+        ? estimateAreas(services.tiles.sources, parts.cache, settings.getState().mapStyle, view)
+        : [];
     },
     async save(area) {
       dismiss();

@@ -96,11 +96,19 @@ export function createTilesStore(
     if (!shallow(base, getState().base)) setState({ base });
   }
   // This doesn't wait for `start`, so that the map's first frame is already in the stored style.
-  watch(settings, (state) => state.mapStyle, () => {
-    report = null;
-    setState({ hint: null, offer: null, shading: getState().shading && { boxes: [], fill: shadeColor(1) } });
-    showBase();
-  });
+  watch(
+    settings,
+    (state) => state.mapStyle,
+    () => {
+      report = null;
+      setState({
+        hint: null,
+        offer: null,
+        shading: getState().shading && { boxes: [], fill: shadeColor(1) },
+      });
+      showBase();
+    },
+  );
 
   const redraws = createRedraws(clock, () => showBase('revision'));
   const showTotals = throttle(clock, SECOND, () => {
@@ -114,7 +122,9 @@ export function createTilesStore(
       showTotals.request();
     },
   });
-  const downloads = createDownloads(clock, (download, signal) => fetchTile(services, cache, download, signal));
+  const downloads = createDownloads(clock, (download, signal) =>
+    fetchTile(services, cache, download, signal),
+  );
   const area = createAreaSavingStore(core, { cache, downloads });
   const loader = createViewLoader(services, cache, downloads, {
     onError: unreadable,
@@ -137,7 +147,10 @@ export function createTilesStore(
       ? isMostlyGrey(report.coverage) && (noSignal || report.fault !== null)
       : noSignal && getState().base.kind === 'google';
     const others = stranded ? await coverages().catch(unreadable) : null;
-    setState({ hint: report && hintFor(report, noSignal), offer: others ? bestOtherStyle(others, style()) : null });
+    setState({
+      hint: report && hintFor(report, noSignal),
+      offer: others ? bestOtherStyle(others, style()) : null,
+    });
   });
 
   const shade = coalesce(async () => {
@@ -145,7 +158,8 @@ export function createTilesStore(
     const shaded = style();
     if (!getState().shading || !view) return;
     const boxes = await savedBoxes(cache, shaded, view).catch(unreadable);
-    if (boxes && getState().shading && shaded === style()) setState({ shading: { boxes, fill: shadeColor(1) } });
+    if (boxes && getState().shading && shaded === style())
+      setState({ shading: { boxes, fill: shadeColor(1) } });
   });
 
   function followView(): void {

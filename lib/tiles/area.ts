@@ -78,7 +78,9 @@ export async function estimateAreas(
   const { limitBytes, diskBytes, totals } = await cache.room();
   const saved = totals.filter(({ kind }) => kind === 'saved');
   const sample = saved.find((total) => total.style === style && total.tiles >= ENOUGH_TO_AVERAGE);
-  const tileBytes = sample ? sample.bytes / sample.tiles : USUAL_TILE_BYTES * (tileSizeOf(sources, style) / 256) ** 2;
+  const tileBytes = sample
+    ? sample.bytes / sample.tiles
+    : USUAL_TILE_BYTES * (tileSizeOf(sources, style) / 256) ** 2;
 
   const areas: Area[] = [];
   let ranges: TileRange[] = [];
@@ -88,7 +90,8 @@ export async function estimateAreas(
     // Less detail than is on screen isn't worth offering.
     if (level < shownLevel && name !== 'Streets') continue;
     const before = ranges.length;
-    for (; z <= Math.max(level, shownLevel); z++) ranges = [...ranges, ...fetchableRanges(sources, style, view, z)];
+    for (; z <= Math.max(level, shownLevel); z++)
+      ranges = [...ranges, ...fetchableRanges(sources, style, view, z)];
     if (ranges.length === before) continue;
 
     const held = await cache.savedIn(style, ranges);
@@ -96,7 +99,11 @@ export async function estimateAreas(
     const missingBytes = Math.ceil(missingTiles * tileBytes);
     const displacedBytes = Math.max(0, sumBytes(saved) + missingBytes - limitBytes);
     const exceeds =
-      held.bytes + missingBytes > limitBytes ? 'cache' : missingBytes - displacedBytes > diskBytes ? 'disk' : null;
+      held.bytes + missingBytes > limitBytes
+        ? 'cache'
+        : missingBytes - displacedBytes > diskBytes
+          ? 'disk'
+          : null;
     areas.push({ style, detail: name, ranges, missingTiles, missingBytes, displacedBytes, exceeds });
   }
   return areas;

@@ -108,7 +108,8 @@ export function createTileCache(
   /** The least recently used tiles that must go for this one to be stored. */
   async function victimsFor(row: TileRow, before: TileRow | undefined): Promise<TileRow[]> {
     const growth = row.bytes - (before?.kind === row.kind ? before.bytes : 0);
-    const overCap = sumBytes(totals.filter(({ kind }) => kind === row.kind)) + growth - capBytes * SHARE[row.kind];
+    const overCap =
+      sumBytes(totals.filter(({ kind }) => kind === row.kind)) + growth - capBytes * SHARE[row.kind];
     // If making room didn't help last time, more of it would only empty the cache.
     const overDisk = !lastWriteFailed && (await files.freeBytes()) < DISK_RESERVE_BYTES ? growth : 0;
     if (overCap <= 0 && overDisk <= 0) return [];

@@ -34,10 +34,11 @@ export function createDownloads(
   clock: Clock,
   fetch: (download: Download, signal: AbortSignal) => Promise<FetchResult>,
 ): Downloads {
-  const lanes: Record<Lane, { wanted: Map<string, Download>; onDone?(tile: Tile, outcome: Outcome): void }> = {
-    view: { wanted: new Map() },
-    area: { wanted: new Map() },
-  };
+  const lanes: Record<Lane, { wanted: Map<string, Download>; onDone?(tile: Tile, outcome: Outcome): void }> =
+    {
+      view: { wanted: new Map() },
+      area: { wanted: new Map() },
+    };
   const open = new Map<string, AbortController>();
   const absent = new Set<string>();
   const resting = new Set<TileSource>();
@@ -65,7 +66,8 @@ export function createDownloads(
     if (outcome === 'saved') restsInARow.delete(download.source);
     if (absent.size >= MOST_ABSENT_TILES) absent.clear();
     if (outcome === 'absent') absent.add(path);
-    for (const { wanted, onDone } of Object.values(lanes)) if (wanted.delete(path)) onDone?.(download.tile, outcome);
+    for (const { wanted, onDone } of Object.values(lanes))
+      if (wanted.delete(path)) onDone?.(download.tile, outcome);
     startMore();
   }
 
@@ -87,7 +89,8 @@ export function createDownloads(
       }
       startMore();
     },
-    isBusy: (lane) => [...lanes[lane].wanted].some(([path, { source }]) => open.has(path) || !resting.has(source)),
+    isBusy: (lane) =>
+      [...lanes[lane].wanted].some(([path, { source }]) => open.has(path) || !resting.has(source)),
     isAbsent: (tile) => absent.size > 0 && absent.has(tilePath(tile)),
   };
 }

@@ -60,7 +60,8 @@ export async function fetchTile(
     const reply = await httpGet(urlOf(download), { ...LIMITS, headers, signal });
     const { status, bytes } = reply;
     if (signal.aborted) return { outcome: 'unreachable' };
-    if (status === 404 || status === 204 || bytes.length === source.placeholderBytes) return { outcome: 'absent' };
+    if (status === 404 || status === 204 || bytes.length === source.placeholderBytes)
+      return { outcome: 'absent' };
     if ([401, 403, 429].includes(status) || status >= 500)
       return { outcome: 'refused', restMs: retryAfterMs(reply, clock.now()) };
 

@@ -74,9 +74,14 @@ export async function saveArea(
       await new Promise<void>((resolve) => {
         resume = resolve;
         unanswered = left.size;
-        downloads.want('area', [...left.values()].map(({ download }) => download), record);
+        downloads.want(
+          'area',
+          [...left.values()].map(({ download }) => download),
+          record,
+        );
       });
-      if (left.size > 0 && !ending) await new Promise<void>((resolve) => clock.after(RETRY_MS, (resume = resolve)));
+      if (left.size > 0 && !ending)
+        await new Promise<void>((resolve) => clock.after(RETRY_MS, (resume = resolve)));
     }
   }
 

@@ -28,7 +28,13 @@ function onLevel(range: TileRange, z: number): TileRange {
   const scale = 2 ** (z - range.z);
   const start = (edge: number): number => Math.floor(edge * scale);
   const end = (edge: number): number => Math.ceil((edge + 1) * scale) - 1;
-  return { z, left: start(range.left), right: end(range.right), top: start(range.top), bottom: end(range.bottom) };
+  return {
+    z,
+    left: start(range.left),
+    right: end(range.right),
+    top: start(range.top),
+    bottom: end(range.bottom),
+  };
 }
 
 /** Covers the parts that lie in the frame with few rectangles, none overlapping. */
@@ -44,7 +50,7 @@ function merge(parts: readonly TileRange[], frame: TileRange): TileRange[] {
 
   const merged: TileRange[] = [];
   const lastByLeft = new Map<number, TileRange>();
-  for (let start = cells.indexOf(1); start >= 0; ) {
+  for (let start = cells.indexOf(1); start >= 0;) {
     const end = cells.indexOf(0, start);
     const y = frame.top + Math.floor(start / width);
     const left = frame.left + (start % width);
@@ -72,7 +78,9 @@ export async function savedBoxes(cache: TileCache, style: MapStyleId, view: View
     for (const { fromLevel } of SHADES) {
       const parts = cells
         .filter(({ z }) => z >= fromLevel)
-        .map(({ z, x, y }) => onLevel({ z: Math.min(z, frame.z), left: x, right: x, top: y, bottom: y }, frame.z));
+        .map(({ z, x, y }) =>
+          onLevel({ z: Math.min(z, frame.z), left: x, right: x, top: y, bottom: y }, frame.z),
+        );
       boxes.push(...merge(parts, frame).map(boxOfRange));
     }
   }

@@ -48,7 +48,8 @@ export function createShelf(files: TileFiles, newId: () => string): Shelf {
     return { ...tile, bytes, kind: enlarged ? 'enlarged' : 'saved' };
   }
 
-  const numbers = (names: readonly string[]): number[] => names.filter((name) => /^\d+$/.test(name)).map(Number);
+  const numbers = (names: readonly string[]): number[] =>
+    names.filter((name) => /^\d+$/.test(name)).map(Number);
 
   async function eachColumn(top: string, visit: (z: number, x: number) => Promise<unknown>): Promise<void> {
     for (const z of numbers(await files.list(top)))

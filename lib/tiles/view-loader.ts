@@ -103,15 +103,19 @@ export function createViewLoader(
   /** Returns whether any tile on screen is still to come. */
   function request(visit: Visit, held: HeldTiles): boolean {
     const { visible, coarser } = visit.plan;
-    const supplied = distinct(visible.flatMap((tile) => suppliedFor(sources, tile, downloads.isAbsent) ?? []));
+    const supplied = distinct(
+      visible.flatMap((tile) => suppliedFor(sources, tile, downloads.isAbsent) ?? []),
+    );
     const inView = downloadsFor(sources, supplied, held, clock.now());
     const above = downloadsFor(sources, visit.ahead ? coarser : [], held, clock.now());
     const ahead = [...above.missing, ...above.old].filter(({ source }) => source.fetchAhead);
 
-    const isDue = ({ tile }: Download): boolean => !visit.fetched.has(tilePath(tile)) && !downloads.isAbsent(tile);
+    const isDue = ({ tile }: Download): boolean =>
+      !visit.fetched.has(tilePath(tile)) && !downloads.isAbsent(tile);
     // A tile that keeps failing mustn't hold up the rest.
     const hasFailed = ({ tile }: Download): number => Number(visit.faults.has(tilePath(tile)));
-    const inOrder = (list: Download[]): Download[] => list.filter(isDue).sort((a, b) => hasFailed(a) - hasFailed(b));
+    const inOrder = (list: Download[]): Download[] =>
+      list.filter(isDue).sort((a, b) => hasFailed(a) - hasFailed(b));
     const wanted = [inView.missing, inView.old, ahead].flatMap(inOrder);
     downloads.want('view', wanted, (tile, outcome) => record(visit, tile, outcome));
     return inView.missing.some(isDue) && downloads.isBusy('view');
