@@ -14,6 +14,13 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/adapters/**/*.test.{ts,tsx}'],
   moduleNameMapper,
+  // As Metro compiles it, so that the tests run what ships.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/test/adapters/setup.ts'],
   transformIgnorePatterns: [

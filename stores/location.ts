@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesce } from '@/lib/async/coalesce';
 import { onResume } from '@/lib/device/device';
+import { createClockSkew } from '@/lib/location/clock-skew';
 import type { Fix } from '@/lib/location/fix';
 import { createFixQueue, type FixEvent } from '@/lib/location/fix-queue';
 import { FIX_LIFE_MS } from '@/lib/location/motion';
@@ -56,17 +57,23 @@ export function createLocationStore(core: Pick<Core, 'services' | 'notices' | 'p
     store.setState({ fix, live, moving: moving && live });
   }
 
-  const receive = createFixQueue(clock, async (event) => {
+  const skew = createClockSkew(clock);
+  const enqueue = createFixQueue(clock, async (event) => {
     show(event.fix, event.moving);
     for (const listener of listeners) await listener(event).catch(notices.failed('Couldn’t use a GPS fix'));
   });
+
+  const receive = (fixes: readonly Fix[]): Promise<void> => enqueue(fixes.map(skew.correct));
 
   function rewatch(): void {
     stopWatching?.();
     stopWatching = undefined;
     if (!isAllowed()) return;
     stopWatching = location.watch(
-      (fix) => void receive([fix]),
+      (fix) => {
+        skew.observe(fix);
+        void receive([fix]);
+      },
       () => {
         stopWatching?.();
         stopWatching = clock.after(REWATCH_MS, rewatch);

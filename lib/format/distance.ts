@@ -13,7 +13,7 @@ type Precision = 'exact' | 'glance';
 
 export function distanceParts(metres: number, precision: Precision = 'exact'): DistanceParts {
   const tens = Math.round(metres / 10) * 10;
-  if (tens < 950) return { value: String(tens), unit: 'm' };
+  if (tens < 1000) return { value: String(tens), unit: 'm' };
   const km = Math.round(metres / 100) / 10;
   const wholeFrom = precision === 'glance' ? 10 : 1000;
   return { value: km < wholeFrom ? km.toFixed(1) : formatCount(Math.round(metres / 1000)), unit: 'km' };
