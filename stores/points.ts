@@ -20,6 +20,8 @@ interface PointsState {
   progress: SyncProgress | null;
   /** Why the last sync failed. */
   failure: string | null;
+  /** The traveller asked for the last sync, and it worked. */
+  confirmed: boolean;
 }
 
 export interface PointsStore extends StoreApi<PointsState> {
@@ -40,6 +42,7 @@ export function createPointsStore({
     revision: 0,
     progress: null,
     failure: null,
+    confirmed: false,
   }));
   let asked = false;
   let automatic: AbortController | undefined;
@@ -67,10 +70,10 @@ export function createPointsStore({
     try {
       if (!(await isTimeToSync()) && !forced) return;
       automatic = forced ? undefined : new AbortController();
-      const tell = (progress: SyncProgress): void => store.setState({ progress, failure: null });
+      const tell = (progress: SyncProgress): void => store.setState({ progress, failure: null, confirmed: false });
       const { dataset, replaced } = await syncPoints(services, database, tell, automatic?.signal);
       setDataset(dataset, replaced);
-      store.setState({ progress: null });
+      store.setState({ progress: null, confirmed: forced });
     } catch (error) {
       store.setState(({ dataset = null }) => ({ dataset, progress: null, failure: syncFailure(error) }));
     }

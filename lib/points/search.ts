@@ -1,4 +1,5 @@
 import type { Sql } from '@/lib/db/database';
+import { characterCount } from '@/lib/format/name';
 import type { Position } from '@/lib/geo/sphere';
 
 import { foldQuery } from './fold-name';
@@ -7,6 +8,12 @@ import { distanceSql, selectNearby } from './sql';
 
 /** Of names that start with the query, and again of names that hold it further on. */
 const MATCHES_OF_EACH_KIND = 50;
+
+export const MIN_QUERY_LENGTH = 2;
+
+export function isSearchable(query: string): boolean {
+  return characterCount(query.trim()) >= MIN_QUERY_LENGTH;
+}
 
 export async function findByName(sql: Sql, query: string, origin: Position): Promise<NearbyPoi[]> {
   const spellings = foldQuery(query);

@@ -66,15 +66,15 @@ export async function syncPoints(
   return { dataset, replaced: true };
 }
 
-const HTTP_FAILURES: Record<HttpFailure, string> = {
+const HTTP_FAILURES: Record<HttpFailure, string | null> = {
   unreachable: 'The server couldn’t be reached. Check your connection.',
   timeout: 'The download took too long. Try again with a better signal.',
   'cut-short': 'The connection dropped during the download.',
   'too-large': `The download is over the limit of ${MAX_DATASET_BYTES / 2 ** 20} MiB.`,
-  cancelled: 'The download stopped because the phone isn’t on Wi-Fi.',
+  cancelled: null,
 };
 
-/** Why a sync failed, as a sentence for the traveller. */
-export function syncFailure(error: unknown): string {
+/** Why a sync failed, as a sentence for the traveller. Null for one that the app called off. */
+export function syncFailure(error: unknown): string | null {
   return error instanceof HttpError ? HTTP_FAILURES[error.failure] : storageFailure(error);
 }
