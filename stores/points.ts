@@ -49,7 +49,9 @@ export function createPointsStore({
 
   const database = openPointsDatabase(databases, () => {
     // With no points to lose nothing has changed, so a disk that keeps failing can't set off an endless round.
-    if (store.getState().dataset !== null) setDataset(null, true);
+    if (store.getState().dataset === null) return;
+    store.setState({ failure: 'The copy on this phone couldn’t be read.' });
+    setDataset(null, true);
   });
 
   function setDataset(dataset: DataVersion | null, replaced: boolean): void {
@@ -70,7 +72,8 @@ export function createPointsStore({
     try {
       if (!(await isTimeToSync()) && !forced) return;
       automatic = forced ? undefined : new AbortController();
-      const tell = (progress: SyncProgress): void => store.setState({ progress, failure: null, confirmed: false });
+      const tell = (progress: SyncProgress): void =>
+        store.setState({ progress, failure: null, confirmed: false });
       const { dataset, replaced } = await syncPoints(services, database, tell, automatic?.signal);
       setDataset(dataset, replaced);
       store.setState({ progress: null, confirmed: forced });
@@ -94,14 +97,16 @@ export function createPointsStore({
       return sync();
     },
     start() {
+      let losses = 0;
       void sync();
       return stopAll([
         // The first reading of the connection is no change, and mustn't repeat an attempt that has just failed.
         status.subscribe(({ connection }, before) => {
           if (before.connection && connection !== before.connection) reconsider();
         }),
+        // Lost points are fetched again at once, but only the first time, or a failing disk would eat the data plan.
         store.subscribe(({ dataset }, before) => {
-          if (before.dataset && !dataset) void sync();
+          if (before.dataset && !dataset && ++losses === 1) void sync();
         }),
         watch(settings, ({ wifiOnlyUpdates }) => wifiOnlyUpdates, reconsider),
         onResume(visibility, sync),

@@ -26,7 +26,12 @@ export function PointDataCard(): ReactElement {
   const now = useNow();
 
   return (
-    <Card title="Point data" icon="database" accessory={dataset && `Version ${dataset.version}`} testID="point-data">
+    <Card
+      title="Point data"
+      icon="database"
+      accessory={dataset && `Version ${dataset.version}`}
+      testID="point-data"
+    >
       <Text variant="small" color={COLOR.muted}>
         {dataset
           ? `${countOf(dataset.poiCount, 'place')} · synced ${formatMoment(Date.parse(dataset.syncedAt), now)}`
@@ -44,7 +49,10 @@ export function PointDataCard(): ReactElement {
       <Button label="Update data now" icon="sync" disabled={progress !== null} onPress={points.updateNow} />
       {progress && <ProgressNotice progress={progress} />}
       {failure !== null && (
-        <Notice light="red" text={`Update failed. ${failure}${dataset ? ' The data on this phone is unchanged.' : ''}`} />
+        <Notice
+          light="red"
+          text={`Update failed. ${failure}${dataset ? ' The data on this phone is unchanged.' : ''}`}
+        />
       )}
       {confirmed && failure === null && <Notice light="green" text="Point data is up to date." />}
       {dataset?.attribution ? (

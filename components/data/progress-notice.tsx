@@ -10,7 +10,8 @@ interface Props extends Pick<ComponentProps<typeof Notice>, 'variant' | 'testID'
 
 /** A count and not a bar, because a compressed reply doesn't say how long it will be. */
 export function ProgressNotice({ progress, ...notice }: Props): ReactElement {
-  if (progress.step === 'saving') return <Notice {...notice} icon="database-sync" text="Saving point data…" />;
+  if (progress.step === 'saving')
+    return <Notice {...notice} icon="database-sync" text="Saving point data…" />;
   const received = progress.bytes > 0 ? ` ${formatBytes(progress.bytes)}` : '';
   return <Notice {...notice} icon="cloud-download" text={`Downloading point data…${received}`} />;
 }

@@ -1,8 +1,11 @@
 import type { Category } from '@/constants/categories';
+import type { Sql } from '@/lib/db/database';
 import { boxAround, type Box } from '@/lib/geo/box';
 import type { Position } from '@/lib/geo/sphere';
 
-import { distanceSql, inBoxesSql, inCategoriesSql, type Bind } from './sql';
+import type { Poi } from './record';
+import { POI_COLUMNS } from './schema';
+import { distanceSql, inBoxesSql, inCategoriesSql, selectPois, type Bind } from './sql';
 
 /** Which points get markers. */
 export interface MarkerFilter {
@@ -17,4 +20,15 @@ export function filterSql(bind: Bind, box: Box, { categories, within }: MarkerFi
   const { origin, radiusM } = within;
   const near = inBoxesSql(bind, box, boxAround(origin, radiusM));
   return `${chosen} AND ${near} AND ${distanceSql(bind, origin)} <= ${bind(radiusM)}`;
+}
+
+/** An edge carried across 180° is rounded, which would leave out a point that lies on it. */
+const ROUNDING_DEGREES = 1e-9;
+
+export function findInBox(sql: Sql, box: Box, filter: MarkerFilter): Promise<Poi[]> {
+  const widened = { ...box, west: box.west - ROUNDING_DEGREES, east: box.east + ROUNDING_DEGREES };
+  return selectPois(
+    sql,
+    (bind) => `SELECT ${POI_COLUMNS} FROM pois WHERE ${filterSql(bind, widened, filter)}`,
+  );
 }

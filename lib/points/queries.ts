@@ -6,13 +6,12 @@ import type { MapMarker } from '@/lib/map/scene';
 import type { Viewport } from '@/lib/map/viewport';
 
 import { findMarkers } from './clusters';
-import { filterSql, type MarkerFilter } from './filter';
+import { findInBox, type MarkerFilter } from './filter';
 import { findNearest, findWithin } from './nearest';
 import type { NearbyPoi } from './place';
 import type { Poi } from './record';
-import { POI_COLUMNS } from './schema';
 import { findByName } from './search';
-import { selectByKey, selectPois } from './sql';
+import { selectByKey } from './sql';
 
 export type { MarkerFilter };
 
@@ -36,10 +35,7 @@ export function createPointQueries({ withSql }: Database): PointQueries {
   return {
     nearest: (...args) => withSql((sql) => findNearest(sql, ...args)),
     within: (...args) => withSql((sql) => findWithin(sql, ...args)),
-    inBox: (box, filter) =>
-      withSql((sql) =>
-        selectPois(sql, (bind) => `SELECT ${POI_COLUMNS} FROM pois WHERE ${filterSql(bind, box, filter)}`),
-      ),
+    inBox: (...args) => withSql((sql) => findInBox(sql, ...args)),
     byIds: (ids) => withSql((sql) => selectByKey(sql, 'id', ids)),
     markers: (...args) => withSql((sql) => findMarkers(sql, ...args)),
     search: (...args) => withSql((sql) => findByName(sql, ...args)),

@@ -11,7 +11,7 @@ function check(field: string, rule: FieldRule): string {
       return `${field} BETWEEN ${rule.min} AND ${rule.max}`;
     case 'date':
       // The modifier makes SQLite carry a day such as 30 February into the next month.
-      return `date(substr(${field}, 1, 10), '+0 days') IS substr(${field}, 1, 10)`;
+      return `date(substr(${field}, 1, 10) || 'T00:00', '+0 days') IS substr(${field}, 1, 10)`;
   }
 }
 
