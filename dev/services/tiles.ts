@@ -8,6 +8,7 @@ import { MAP_STYLE_IDS } from '@/constants/map-styles';
 import { createQueue } from '@/lib/async/queue';
 
 import { paintTile } from '../sample/tiles/painter';
+import { encodePng } from '../sample/tiles/png';
 import { STYLES } from '../sample/tiles/styles';
 import { blankTile } from '../sample/tiles/tile';
 
@@ -38,7 +39,7 @@ export async function tileRoutes(app: FastifyInstance): Promise<void> {
       paintTile(tile, STYLES[style]);
       return tile.context;
     });
-    return STYLES[style].format === 'png' ? canvas.encode('png') : canvas.encode('jpeg', JPEG_QUALITY);
+    return STYLES[style].format === 'png' ? encodePng(canvas) : canvas.encode('jpeg', JPEG_QUALITY);
   }
 
   app.get('/tiles/:style/:zoom/:x/:y', async (request, reply) => {

@@ -10,7 +10,7 @@ import { inventLocality } from './names';
 import { isInOpeningScene } from './opening-scene';
 import { countryOf, roadhouse, type Site } from './site';
 
-/** A town takes these in turn, so even the smallest has its pub and fuel first. */
+/** A town takes these in turn, pub and fuel first. One with only a point or two takes any. */
 const IN_TOWN = 'pub fuel tower camp_paid hotel historic pub brewery hotel tower pub'.split(
   ' ',
 ) as Category[];
@@ -22,18 +22,19 @@ const roughly = (count: number, random: Random): number => Math.floor(count + ra
 
 function countIn(town: Town, isRemote: boolean, random: Random): number {
   if (town.isSuburb) return roughly(0.05, random);
-  if (town.population > 100_000) return Math.round(Math.sqrt(town.population) / 26);
+  if (town.population > 100_000) return Math.round(Math.sqrt(town.population) / 19);
   if (isInOpeningScene(town)) return 7;
   return isRemote ? 3 + roughly(2 * random(), random) : roughly(Math.sqrt(town.population) / 80, random);
 }
 
 /** Points on a town's streets, thickest at its centre. */
 export function sitesInTown(town: Town, isRemote: boolean, random: Random): Site[] {
-  return Array.from({ length: countIn(town, isRemote, random) }, (_, turn) => {
+  const count = countIn(town, isRemote, random);
+  return Array.from({ length: count }, (_, turn) => {
     const { x, y } = crossingNear(stepFrom(town, 0.5 * town.radius * random() ** 2, random()));
     return {
       point: random() < 0.5 ? gridPoint(x + random(), y + 0.15) : gridPoint(x + 0.15, y + random()),
-      category: town.isSuburb ? pick(IN_TOWN, random()) : IN_TOWN[turn % IN_TOWN.length]!,
+      category: count < 3 ? pick(IN_TOWN, random()) : IN_TOWN[turn % IN_TOWN.length]!,
       locality: town.name,
     };
   });
@@ -43,7 +44,7 @@ export function sitesByRoad(road: Road, random: Random): Site[] {
   const lengthKm = road.length / KM;
   const isHighway = HIGHWAYS.has(road);
   const beside = (share: number): Site['point'] => stepFrom(pick(road.points, share), 0.08 * KM, random());
-  const sites = Array.from({ length: roughly(lengthKm / (isHighway ? 65 : 150), random) }, (): Site => ({
+  const sites = Array.from({ length: roughly(lengthKm / (isHighway ? 55 : 130), random) }, (): Site => ({
     point: beside(0.1 + 0.8 * random()),
     category: pick(BY_THE_ROAD, random()),
   }));

@@ -43,11 +43,11 @@ export function paintBuiltUp(tile: Tile, { town: colours }: Style, blocks: Block
   const { zoom, bounds, scale } = tile;
   if (zoom < FIRST_BLOCK_ZOOM) {
     const visible = townsIn(bounds).filter(({ radius }) => radius * scale > 1);
-    fill(
-      tile,
-      visible.map((town) => outline(town, scale)),
-      colours.ground,
-    );
+    // The creeks and woods that show through stand in for a city's parks.
+    tile.context.globalAlpha = 0.85;
+    const outlines = visible.map((town) => outline(town, scale));
+    fill(tile, outlines, colours.ground);
+    tile.context.globalAlpha = 1;
     return;
   }
   const plots = blocks.map(({ column, row }) => plot(column, row));

@@ -1,106 +1,117 @@
-import { hash, noise } from '../world/chance';
 import { KM } from '../world/plane';
-import { clamp, type Ground } from '../world/terrain';
+import { clamp } from '../world/terrain';
 import type { Style } from './styles';
-import { fromSlope, steepness, survey, type Field } from './survey';
-import { TILE_PX, type Tile } from './tile';
+import { fieldOf, slopesOf, survey, type Field, type Survey } from './survey';
+import { CROWNS, GRAIN, TREE_DOTS } from './textures';
+import type { Tile } from './tile';
 import { expose, perPixel, rgb, undercoat, wash } from './wash';
 
 const FIRST_CREEK_ZOOM = 8;
 const FIRST_GULLY_ZOOM = 10;
+const FIRST_TREE_ZOOM = 15;
+const SNOW_LINE_M = 1500;
 
 /** Metres between contours, by zoom. The last holds for all deeper zooms. */
 const CONTOUR_STEPS_M = [800, 800, 800, 800, 600, 400, 250, 160, 100, 60, 40, 25, 16, 10, 5, 4, 2, 1];
 
-/** Speckle that stands for trees and stones. It is too fine for its repeats to show. */
-const GRAIN = Float32Array.from({ length: TILE_PX * TILE_PX }, (_, i) => {
-  const [x, y] = [i % TILE_PX, Math.floor(i / TILE_PX)];
-  return 0.6 * noise(x / 4.5, y / 4.5) + 0.8 * (hash(x, y) - 0.5);
-});
-
-function paintTint(samples: Ground[], { by, ramp }: Style['tint']): void {
-  const colours = ramp.map(rgb);
-  const places = samples.map(({ heightM, moisture }) => {
-    const share = by === 'height' ? Math.sqrt(clamp((heightM - 130) / 1900)) : moisture;
-    return Math.min(share, 0.999) * (ramp.length - 1);
-  });
-  undercoat((channel) =>
-    places.map((place) => {
+function paintTint({ heightM, moisture }: Survey, { by, ramp }: Style['tint']): void {
+  const shares = by === 'height' ? fieldOf((i) => clamp((heightM[i]! - 110) / 1900) ** 0.6) : moisture;
+  undercoat((channel) => {
+    const levels = ramp.map((colour) => rgb(colour)[channel]);
+    const field = shares.slice();
+    for (let i = 0; i < field.length; i++) {
+      const place = field[i]! * (levels.length - 1.001);
       const step = Math.floor(place);
-      return colours[step]![channel] * (step + 1 - place) + colours[step + 1]![channel] * (place - step);
-    }),
-  );
+      field[i] = levels[step]! + (levels[step + 1]! - levels[step]!) * (place - step);
+    }
+    return field;
+  });
 }
 
-function paintWoodland(samples: Ground[], { woodland, photographic }: Style, zoom: number): void {
-  const banks = photographic && zoom >= FIRST_CREEK_ZOOM ? 0.55 : 0;
-  const field = samples.map(({ cover, creek }) => cover + banks / (1 + 40 * Math.abs(creek)));
-  const [cover, slope] = perPixel(field, steepness(field));
-  const speckle = 0.12 + 0.07 * Math.max(0, zoom - 8);
-  for (let i = 0; i < cover.length; i++) {
-    cover[i] = photographic ? 0.42 + cover[i]! * 1.1 + GRAIN[i]! * speckle : 0.5 + cover[i]! / slope[i]!;
-  }
-  wash(woodland.colour, woodland.opacity, cover);
+function paintWoodland({ cover }: Survey, { colour, opacity }: Style['woodland'], zoom: number): void {
+  const [coverage, slope] = [perPixel(cover), perPixel(slopesOf(cover).steepest, 1)];
+  // Here and below, a field's value over its slope is the distance in pixels to where it is 0.
+  for (let i = 0; i < coverage.length; i++) coverage[i] = 0.5 + coverage[i]! / slope[i]!;
+  wash(colour, opacity, coverage);
+  if (zoom >= FIRST_TREE_ZOOM) wash(colour, 0.85, TREE_DOTS);
 }
 
-// Below, a field's value over its slope is the distance in pixels to where it is 0.
+function paintTrees({ cover, creek }: Survey, { colour, opacity }: Style['woodland'], zoom: number): void {
+  const banks = zoom >= FIRST_CREEK_ZOOM ? 0.55 : 0;
+  const coverage = perPixel(fieldOf((i) => 0.36 + 1.15 * cover[i]! + banks / (1 + 40 * Math.abs(creek[i]!))));
+  const speckle = 0.12 + 0.05 * Math.max(0, zoom - 8);
+  const pattern = zoom >= FIRST_TREE_ZOOM ? CROWNS : GRAIN;
+  for (let i = 0; i < coverage.length; i++) coverage[i]! += pattern[i]! * speckle;
+  wash(colour, opacity, coverage);
+}
 
-function paintContours(heights: Field, contours: NonNullable<Style['contours']>, zoom: number): void {
-  const stepM = (CONTOUR_STEPS_M[zoom] ?? CONTOUR_STEPS_M.at(-1)!) / contours.closeness;
-  const field = heights.map((heightM) => heightM / stepM);
-  const [level, slope] = perPixel(field, steepness(field));
-  for (let i = 0; i < level.length; i++) {
-    const nearest = (level[i]! + 0.5) | 0;
-    level[i] = (nearest % 5 === 0 ? 1.35 : 0.85) - Math.abs(level[i]! - nearest) / slope[i]!;
+function paintSnow(heightM: Field): void {
+  if (heightM.every((metres) => metres < SNOW_LINE_M)) return;
+  wash('#E9EDF0', 0.9, perPixel(fieldOf((i) => (heightM[i]! - SNOW_LINE_M) / 450)));
+}
+
+function paintContours(
+  heightM: Field,
+  steepest: Field,
+  contours: NonNullable<Style['contours']>,
+  zoom: number,
+): void {
+  const perMetre = contours.closeness / (CONTOUR_STEPS_M[zoom] ?? CONTOUR_STEPS_M.at(-1)!);
+  const [coverage, slope] = [perPixel(heightM), perPixel(steepest, 1)];
+  for (let i = 0; i < coverage.length; i++) {
+    const level = coverage[i]! * perMetre;
+    const nearest = (level + 0.5) | 0;
+    coverage[i] = (nearest % 5 === 0 ? 1.25 : 0.85) - Math.abs(level - nearest) / (slope[i]! * perMetre);
   }
-  wash(contours.colour, contours.opacity, level);
+  wash(contours.colour, contours.opacity, coverage);
 }
 
 function paintStream(field: Field, widthsPx: Field, colour: string): void {
-  const slopes = steepness(field);
-  const [distance, width] = perPixel(
-    field.map((value, i) => value / slopes[i]!),
-    widthsPx,
-  );
-  for (let i = 0; i < width.length; i++) {
-    width[i] = Math.min(width[i]!, width[i]! / 2 + 0.5 - Math.abs(distance[i]!));
+  const { steepest } = slopesOf(field);
+  const distances = fieldOf((i) => field[i]! / steepest[i]!);
+  if (!distances.some((px, i) => widthsPx[i]! > 0 && Math.abs(px) < widthsPx[i]! + 4)) return;
+  const [coverage, distance] = [perPixel(widthsPx), perPixel(distances, 1)];
+  for (let i = 0; i < coverage.length; i++) {
+    const inside = coverage[i]! / 2 + 0.5 - Math.abs(distance[i]!);
+    if (inside < coverage[i]!) coverage[i] = inside;
   }
-  wash(colour, 1, width);
+  wash(colour, 1, coverage);
+}
+
+/** Creeks thin out towards the heights, and gullies away from their creek. */
+function paintCreeks({ heightM, creek, gully }: Survey, colour: string, zoom: number): void {
+  const widestPx = 2.1 * 1.3 ** (zoom - 10);
+  const widths = fieldOf((i) => widestPx * Math.max(0, (800 - heightM[i]!) / 600));
+  paintStream(creek, widths, colour);
+  if (zoom < FIRST_GULLY_ZOOM) return;
+  paintStream(
+    gully,
+    fieldOf((i) => widths[i]! * (0.55 - 1.2 * Math.abs(creek[i]!))),
+    colour,
+  );
+}
+
+/** The sun is in the north-west, as on paper maps. Slopes are exaggerated more the further out the view. */
+function sunlight(rises: Field, { relief, photographic }: Style, scale: number): Float32Array {
+  const gain = 0.016 * (scale * KM) ** 0.75;
+  const light = perPixel(
+    fieldOf((i) => {
+      const facing = (rises[i]! * gain) / (1 + Math.abs(rises[i]!) * gain);
+      return 1 + relief * facing * (facing > 0 && !photographic ? 0.25 : 0.7);
+    }),
+  );
+  if (photographic) for (let i = 0; i < light.length; i++) light[i]! += 0.06 * GRAIN[light.length - 1 - i]!;
+  return light;
 }
 
 /** Tint, woodland, contours, creeks and the light on the hills. */
 export function paintGround(tile: Tile, style: Style): void {
-  const { zoom, scale } = tile;
-  const samples = survey(tile);
-  const heights = samples.map(({ heightM }) => heightM);
-  const creeks = samples.map(({ creek }) => creek);
-  const creekPx = 1.9 * 1.3 ** (zoom - 10);
-
-  paintTint(samples, style.tint);
-  paintWoodland(samples, style, zoom);
-  if (style.contours) paintContours(heights, style.contours, zoom);
-  if (zoom >= FIRST_CREEK_ZOOM) {
-    // Creeks thin out towards the heights, and gullies away from their creek.
-    const widths = heights.map((heightM) => creekPx * clamp((750 - heightM) / 500));
-    paintStream(creeks, widths, style.creek);
-    if (zoom >= FIRST_GULLY_ZOOM) {
-      const gullies = samples.map(({ gully }) => gully);
-      paintStream(
-        gullies,
-        creeks.map((creek, i) => widths[i]! * (0.6 - 1.5 * Math.abs(creek))),
-        style.creek,
-      );
-    }
-  }
-
-  // The sun is in the north-west, as on paper maps. Slopes are exaggerated more the further out the view.
-  const gain = 0.016 * (scale * KM) ** 0.75;
-  const sunlight = fromSlope(heights, (east, south) => {
-    const facing = ((east + south) * gain) / (1 + Math.abs(east + south) * gain);
-    return 1 + style.relief * facing * (facing > 0 && !style.photographic ? 0.25 : 0.7);
-  });
-  const [light] = perPixel(sunlight, sunlight);
-  if (style.photographic)
-    for (let i = 0; i < light.length; i++) light[i]! += 0.07 * GRAIN[light.length - 1 - i]!;
-  expose(tile, light);
+  const ground = survey(tile);
+  const { steepest, southEast } = slopesOf(ground.heightM);
+  paintTint(ground, style.tint);
+  (style.photographic ? paintTrees : paintWoodland)(ground, style.woodland, tile.zoom);
+  if (style.photographic) paintSnow(ground.heightM);
+  if (style.contours) paintContours(ground.heightM, steepest, style.contours, tile.zoom);
+  if (tile.zoom >= FIRST_CREEK_ZOOM) paintCreeks(ground, style.creek, tile.zoom);
+  expose(tile, sunlight(southEast, style, tile.scale));
 }

@@ -4,6 +4,7 @@ import { HIGHWAYS } from '../world/highways';
 import { at, between, overlap, type Bounds } from '../world/plane';
 import type { Street } from '../world/streets';
 import { TOWNS, type Town } from '../world/towns';
+import type { Tile } from './tile';
 
 export interface Label {
   kind: 'town' | 'suburb' | 'region' | 'shield' | 'street';
@@ -31,19 +32,23 @@ const REGIONS: Region[] = [
   ['FLINDERS RANGES', -31.97, 138.04, 10, 12, -1.15],
 ];
 
-const STREET_NAMES = 'Wattle Railway Church Station Market School Mill Park Bridge Quarry Orchard'.split(' ');
+const STREET_NAMES =
+  'Wattle Railway Church Station Market School Mill Park Bridge Quarry Orchard Banksia Wharf Chapel Foundry Garden Union Hill Myrtle'.split(
+    ' ',
+  );
 
 /** The fewest people that a town needs to be named, by zoom. */
-const SMALLEST_NAMED = [Infinity, Infinity, Infinity, 1_000_000, 20_000, 2000];
+const SMALLEST_NAMED = [Infinity, Infinity, Infinity, 1_000_000, 120_000, 4000];
 const FIRST_SUBURB_ZOOM = 11;
 const FIRST_SHIELD_ZOOM = 7;
+const MARGIN_PX = 6;
 
 /** The room that a label takes, judged from its length so that no font is needed. */
-export function roomFor(label: Label, scale: number, marginPx: number): Bounds {
+function roomFor(label: Label, scale: number): Bounds {
   const { kind, text, point, sizePx, dropPx = 0, radians = 0 } = label;
   const halfLength = text.length * sizePx * (kind === 'region' ? 0.45 : 0.3);
-  const across = (halfLength * Math.abs(Math.cos(radians)) + marginPx) / scale;
-  const down = (halfLength * Math.abs(Math.sin(radians)) + sizePx / 2 + marginPx) / scale;
+  const across = (halfLength * Math.abs(Math.cos(radians)) + MARGIN_PX) / scale;
+  const down = (halfLength * Math.abs(Math.sin(radians)) + sizePx / 2 + MARGIN_PX) / scale;
   return {
     left: point.x - across,
     top: point.y - down,
@@ -59,7 +64,7 @@ function townLabel(town: Town, zoom: number): Label {
   return { kind: 'town', text: town.name, point: town, sizePx, dropPx: zoom < 9 ? 12 : 31 };
 }
 
-function layOut(zoom: number): Label[] {
+function layOut(zoom: number): { label: Label; room: Bounds }[] {
   const scale = worldSize(zoom);
   const named = TOWNS.filter(({ population }) => population >= (SMALLEST_NAMED[zoom] ?? 0));
   const signed = [...HIGHWAYS].filter(([{ length }]) => zoom >= FIRST_SHIELD_ZOOM && length * scale > 90);
@@ -86,19 +91,23 @@ function layOut(zoom: number): Label[] {
   ];
   // The rooms taken, by the 128 px strips of the world that they touch.
   const taken = new Map<number, Bounds[]>();
-  return wanted.filter((label) => {
-    const room = roomFor(label, scale, 11);
-    const strips = [room.top, label.point.y, room.bottom].map((y) => Math.floor((y * scale) / 128));
-    if (strips.some((strip) => taken.get(strip)?.some((other) => overlap(room, other)))) return false;
-    for (const strip of new Set(strips)) taken.set(strip, [...(taken.get(strip) ?? []), room]);
-    return true;
-  });
+  return wanted
+    .map((label) => ({ label, room: roomFor(label, scale) }))
+    .filter(({ label, room }) => {
+      const strips = [room.top, label.point.y, room.bottom].map((y) => Math.floor((y * scale) / 128));
+      if (strips.some((strip) => taken.get(strip)?.some((other) => overlap(room, other)))) return false;
+      for (const strip of new Set(strips)) taken.set(strip, [...(taken.get(strip) ?? []), room]);
+      return true;
+    });
 }
 
-const layouts: Label[][] = [];
+const layouts: ReturnType<typeof layOut>[] = [];
 
 /** Each zoom is laid out once for the whole world, so neighbouring tiles agree on a label that they share. */
-export const placeLabels = (zoom: number): Label[] => (layouts[zoom] ??= layOut(zoom));
+export function placeLabelsIn({ zoom, bounds }: Tile): Label[] {
+  layouts[zoom] ??= layOut(zoom);
+  return layouts[zoom].filter(({ room }) => overlap(room, bounds)).map(({ label }) => label);
+}
 
 /** A name on every fourth block of each street. */
 export function streetLabels({ line, start, points }: Street): Label[] {

@@ -3,9 +3,8 @@ import { GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 import { FONT } from '@/constants/tokens';
 import { fontFile } from '@/scripts/assets/font-file';
 
-import { overlap } from '../world/plane';
 import type { Street } from '../world/streets';
-import { placeLabels, roomFor, streetLabels, type Label } from './label-layout';
+import { placeLabelsIn, streetLabels, type Label } from './label-layout';
 import type { Style } from './styles';
 import type { Tile } from './tile';
 
@@ -45,7 +44,5 @@ function paintLabel({ context, origin, scale, zoom }: Tile, colours: Style['text
 
 export function paintLabels(tile: Tile, style: Style, streets: Street[]): void {
   const streetNames = tile.zoom >= FIRST_STREET_NAME_ZOOM ? streets.flatMap(streetLabels) : [];
-  for (const label of [...streetNames, ...placeLabels(tile.zoom)]) {
-    if (overlap(roomFor(label, tile.scale, 0), tile.bounds)) paintLabel(tile, style.text, label);
-  }
+  for (const label of [...streetNames, ...placeLabelsIn(tile)]) paintLabel(tile, style.text, label);
 }

@@ -5,7 +5,7 @@ import type { Pen } from './tile';
 export type WayKind = 'track' | 'street' | 'avenue' | 'road' | 'highway' | 'bikeRoute' | 'railTrail';
 
 /** `width` is in pixels at zoom 10. */
-export type WayPen = Pen & { casing?: string };
+type WayPen = Pen & { casing?: string };
 
 export interface Style {
   format: 'png' | 'jpeg';
@@ -14,7 +14,7 @@ export interface Style {
   woodland: { colour: string; opacity: number };
   /** How strongly slopes are lit and shaded. */
   relief: number;
-  /** Adds what a camera would see: grain, single trees, and trees along the creeks. */
+  /** Adds what a camera would see: grain, snow, single trees, and trees along the creeks. */
   photographic?: boolean;
   /** `closeness` 2 draws twice as many as 1. */
   contours?: { colour: string; opacity: number; closeness: number };
@@ -31,7 +31,7 @@ export const STYLES: Record<MapStyleId, Style> = {
     format: 'png',
     tint: { by: 'moisture', ramp: ['#F7E9CF', '#F5F0E1', '#EDF1DF', '#E2EFD8'] },
     woodland: { colour: '#C2E2B6', opacity: 0.85 },
-    relief: 0.16,
+    relief: 0.24,
     sea: '#A5D2F3',
     shore: { colour: '#86BCE6', width: 1.5 },
     creek: '#74B4E8',
@@ -47,7 +47,7 @@ export const STYLES: Record<MapStyleId, Style> = {
   },
   satellite: {
     format: 'jpeg',
-    tint: { by: 'moisture', ramp: ['#B8673A', '#B07C4E', '#968654', '#66783F', '#3B5C30'] },
+    tint: { by: 'moisture', ramp: ['#A85A34', '#B98656', '#9A8A58', '#788A48', '#55783C'] },
     woodland: { colour: '#27401F', opacity: 0.8 },
     relief: 0.6,
     photographic: true,
@@ -93,8 +93,8 @@ export const STYLES: Record<MapStyleId, Style> = {
     woodland: { colour: '#C3E3CC', opacity: 0.6 },
     relief: 0.2,
     contours: { colour: '#7F9C8A', opacity: 0.28, closeness: 0.5 },
-    sea: '#C4E4EE',
-    shore: { colour: '#9CCBDD', width: 1.5 },
+    sea: '#B3D7F0',
+    shore: { colour: '#86B6DB', width: 1.5 },
     creek: '#8FCBE3',
     town: { ground: '#E3E5EC', park: '#BFE3C6', roofs: ['#D0D3DE'] },
     ways: {

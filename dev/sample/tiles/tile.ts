@@ -58,8 +58,15 @@ const sidesBeyond = ({ x, y }: WorldPoint, { left, top, right, bottom }: Bounds)
 
 /** A ring that covers the same part of the tile, without its long wanderings elsewhere. */
 export function trimRing({ bounds }: Tile, points: WorldPoint[]): WorldPoint[] {
-  const sides = points.map((point) => sidesBeyond(point, bounds));
-  return points.filter((_, i) => sides[i] === 0 || sides[i] !== sides[i - 1] || sides[i] !== sides[i + 1]);
+  const kept = [points[0]!];
+  let before = sidesBeyond(points[0]!, bounds);
+  for (let i = 1; i < points.length; i++) {
+    const sides = sidesBeyond(points[i]!, bounds);
+    if (sides !== before && before !== 0) kept.push(points[i - 1]!);
+    if (sides !== before || sides === 0) kept.push(points[i]!);
+    before = sides;
+  }
+  return kept;
 }
 
 export function stroke(tile: Tile, shapes: readonly Shape[], { colour, width, dash = [] }: Pen): void {

@@ -1,7 +1,9 @@
+import { ImageData } from '@napi-rs/canvas';
+
 import { spread, type Field } from './survey';
 import { TILE_PX, type Tile } from './tile';
 
-export type Rgb = [red: number, green: number, blue: number];
+type Rgb = [red: number, green: number, blue: number];
 
 const PIXELS = TILE_PX * TILE_PX;
 
@@ -11,6 +13,7 @@ const green = new Float32Array(PIXELS);
 const blue = new Float32Array(PIXELS);
 const first = new Float32Array(PIXELS);
 const second = new Float32Array(PIXELS);
+const image = new ImageData(TILE_PX, TILE_PX);
 
 export const rgb = (hex: string): Rgb => [...Buffer.from(hex.slice(1), 'hex')] as Rgb;
 
@@ -21,11 +24,9 @@ export function undercoat(level: (channel: 0 | 1 | 2) => Field): void {
   spread(level(2), blue);
 }
 
-/** Two fields at every pixel, to work an opacity out from. They last until the next call. */
-export const perPixel = (a: Field, b: Field): [Float32Array, Float32Array] => [
-  spread(a, first),
-  spread(b, second),
-];
+/** A field at every pixel, in one of two buffers. It lasts until that buffer is next asked for. */
+export const perPixel = (field: Field, buffer: 0 | 1 = 0): Float32Array =>
+  spread(field, buffer ? second : first);
 
 /** Lays a colour over the picture. Each pixel's coverage counts only from 0 to 1. */
 export function wash(colour: string, opacity: number, coverage: Float32Array): void {
@@ -41,7 +42,6 @@ export function wash(colour: string, opacity: number, coverage: Float32Array): v
 
 /** Puts the picture on the tile, each pixel multiplied by its light. */
 export function expose({ context }: Tile, light: Float32Array): void {
-  const image = context.createImageData(TILE_PX, TILE_PX);
   const { data } = image;
   for (let i = 0; i < PIXELS; i++) {
     data[i * 4] = red[i]! * light[i]!;

@@ -22,3 +22,12 @@ export function pick<Item>(items: readonly Item[], roll: number): Item {
 
 /** Smooth noise from -1 to 1, with about one bump to a unit. */
 export const noise = createNoise2D(seeded(7));
+
+/** Layers of noise, each finer and weaker than the last, down to the finest that would show. */
+export function fractal(x: number, y: number, coarsest: number, finest: number, fade: number): number {
+  let sum = 0;
+  for (let frequency = 1 / coarsest, weight = 1; frequency * finest < 1; frequency *= 2.6, weight *= fade) {
+    sum += weight * noise(x * frequency, y * frequency);
+  }
+  return sum;
+}

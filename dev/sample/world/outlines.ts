@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { Geometry, Position as LonLat } from 'geojson';
-import { feature, mesh } from 'topojson-client';
+import { feature, mesh, transform } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { lonNear } from '@/lib/geo/box';
@@ -45,9 +45,18 @@ function cutCorners({ points, bounds }: Shape): Shape {
 
 const toRoundedRing = (line: LonLat[]): Shape => cutCorners(cutCorners(toShape(line)));
 
-const homeShores = [...layer(fine, 'land'), ...layer(coarse, 'lakes')]
-  .filter(isAustralasian)
-  .map(toRoundedRing);
+/** Whether a polygon starts in Australasia. Decoding only those saves start-up time. */
+function startsAtHome([ring]: number[][]): boolean {
+  const arc = fine.arcs[Math.max(ring![0]!, ~ring![0]!)]!;
+  return isAustralasian([transform(fine.transform!)(arc[0]!)]);
+}
+
+const homeLand = fine.objects.land.geometries.flatMap((land) =>
+  land.type === 'MultiPolygon'
+    ? linesOf(feature(fine, { ...land, arcs: land.arcs.filter(startsAtHome) }).geometry)
+    : [],
+);
+const homeShores = [...homeLand, ...layer(coarse, 'lakes')].filter(isAustralasian).map(toRoundedRing);
 const farShores = layer(coarse, 'land').filter((line) => !isAustralasian(line) && !isAntarctic(line));
 
 /** Coasts and lake shores. Land is whatever lies inside an odd number of them. */

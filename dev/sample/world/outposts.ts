@@ -3,7 +3,6 @@ export const OUTPOSTS: Record<string, [lat: number, lon: number]> = {
   Hawker: [-31.889, 138.421],
   Wilmington: [-32.652, 138.098],
   Carrieton: [-32.424, 138.531],
-  Cradock: [-32.07, 138.494],
   Orroroo: [-32.735, 138.613],
   Parachilna: [-31.132, 138.395],
   Blinman: [-31.094, 138.678],

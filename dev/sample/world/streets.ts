@@ -7,6 +7,7 @@ import { TOWNS, type Town } from './towns';
 
 /** Every town shares one tilted, gently bent street grid, so neighbouring suburbs join up. */
 const BLOCK = 0.15 * KM;
+const BLOCKS_TO_AN_AVENUE = 8;
 const TILT_COS = Math.cos(-0.2);
 const TILT_SIN = Math.sin(-0.2);
 
@@ -40,16 +41,17 @@ export const townsIn = (bounds: Bounds): Town[] =>
 /** Stretches or shrinks a town's radius here, so that no town is a circle. */
 export const sprawl = ({ x, y }: WorldPoint): number => 1 + 0.28 * noise(x / (1.4 * KM), y / (1.4 * KM));
 
-export function blocksIn(bounds: Bounds): Block[] {
-  const towns = townsIn(bounds);
-  if (towns.length === 0) return [];
+/** The blocks within some bounds, or only those whose column and row are multiples of `stride`. */
+export function blocksIn(bounds: Bounds, stride = 1): Block[] {
   const corners = [bounds.left, bounds.right].flatMap((x) =>
     [bounds.top, bounds.bottom].map((y) => ({ x, y })),
   );
-  const grid = boundsOf(corners.map(crossingNear), 2);
+  const towns = townsIn(boundsOf(corners, stride * BLOCK));
+  if (towns.length === 0) return [];
+  const grid = boundsOf(corners.map(crossingNear), 1 + stride);
   const blocks: Block[] = [];
-  for (let column = grid.left; column <= grid.right; column++) {
-    for (let row = grid.top; row <= grid.bottom; row++) {
+  for (let column = grid.left - (grid.left % stride); column <= grid.right; column += stride) {
+    for (let row = grid.top - (grid.top % stride); row <= grid.bottom; row += stride) {
       const centre = gridPoint(column + 0.5, row + 0.5);
       const reach = sprawl(centre);
       if (towns.some((town) => gap(town, centre) < town.radius * reach) && isOnLand(centre)) {
@@ -93,4 +95,19 @@ export function streetsAround(blocks: Block[]): Street[] {
   });
 }
 
-export const isAvenue = (line: number): boolean => line % 8 === 0;
+export const isAvenue = (line: number): boolean => line % BLOCKS_TO_AN_AVENUE === 0;
+
+/** Only the avenues, for views too wide to work out every block. */
+export function avenuesIn(bounds: Bounds): Street[] {
+  const step = BLOCKS_TO_AN_AVENUE;
+  const crossings = blocksIn(bounds, step);
+  const built = new Set(crossings.map(({ column, row }) => `${column} ${row}`));
+  return crossings.flatMap(({ column, row }) =>
+    [step, 0].flatMap((east) => {
+      const south = step - east;
+      if (!built.has(`${column + east} ${row + south}`) || hash(column, row, east) < 0.15) return [];
+      const points = [0, 0.5, 1].map((share) => gridPoint(column + east * share, row + south * share));
+      return { points, bounds: boundsOf(points), line: east ? row : column, start: east ? column : row };
+    }),
+  );
+}
