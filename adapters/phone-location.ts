@@ -52,6 +52,7 @@ export const phoneLocation: LocationSource = {
     function stop(): void {
       stopped = true;
       subscription?.remove();
+      subscription = undefined;
     }
 
     function fail(error: unknown): void {
