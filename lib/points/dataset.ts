@@ -23,23 +23,15 @@ const MAX_ATTRIBUTION_LENGTH = 4000;
 /** Names folded in one stretch of JavaScript. */
 const FOLD_BATCH = 200;
 
-/** The bytes as text, less any byte-order mark. */
-const BODY = 'ltrim(CAST($body AS TEXT), char(65279))';
+const BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
+
+/** SQLite copies the whole body at each mention of this, so a statement has as few as it can. */
+const BODY = 'CAST($body AS TEXT)';
 
 const READ_HEADER = `
-  SELECT iif(json_type(body, '$.version') IN ('integer', 'real'), body ->> 'version', NULL) + 0.0 AS version,
-    iif(json_type(body, '$.poiCount') IN ('integer', 'real'), body ->> 'poiCount', NULL) + 0.0 AS promised,
-    iif(json_type(body, '$.attribution') = 'text',
-      substr(body ->> 'attribution', 1, ${MAX_ATTRIBUTION_LENGTH}), NULL) AS attribution,
-    json_array_length(body, '$.pois') AS listed
-  FROM (SELECT jsonb(text) AS body FROM (SELECT ${BODY} AS text) WHERE json_valid(text) LIMIT 1 OFFSET 0)`;
-
-interface Header {
-  version: number | null;
-  promised: number | null;
-  attribution: string | null;
-  listed: number | null;
-}
+  SELECT json_extract(${BODY}, '$.version', '$.poiCount', '$.attribution') AS fields,
+    json_array_length(${BODY}, '$.pois') AS listed
+  WHERE json_valid(${BODY})`;
 
 /** A strict table would turn 5 into "5" and back, so a value of the wrong type becomes a blob, which it refuses. */
 function readField([field, { type }]: [string, FieldRule]): string {
@@ -53,7 +45,7 @@ const INSERT_POIS = `
   WITH records AS (
     SELECT iif(type = 'object', jsonb(value), NULL) AS record FROM json_each(${BODY}, '$.pois') LIMIT -1 OFFSET 0
   ), fields AS (SELECT ${Object.entries(POI_FIELDS).map(readField).join(', ')} FROM records LIMIT -1 OFFSET 0)
-  INSERT INTO pois SELECT ${POI_COLUMNS}, ${foldNameSql('name')} FROM fields
+  INSERT INTO pois SELECT ${POI_COLUMNS}, ${foldNameSql('name')} || ' ' FROM fields
   WHERE typeof(category) != 'text' OR category IN ('', ${CATEGORY_IDS.map((id) => `'${id}'`).join(', ')})`;
 
 async function readHeader(
@@ -61,16 +53,20 @@ async function readHeader(
   $body: Uint8Array,
 ): Promise<Pick<DataVersion, 'version' | 'attribution'>> {
   if ($body.length === 0) throw new Error('The server sent an empty reply.');
-  const [header] = await sql.all<Header>(READ_HEADER, { $body });
+  const [header] = await sql.all<{ fields: string; listed: number | null }>(READ_HEADER, { $body });
   if (!header) throw new Error('The download was cut short or wasn’t point data.');
-  const { version, promised, attribution, listed } = header;
+  const { fields, listed } = header;
+  const [version, promised, attribution] = JSON.parse(fields) as unknown[];
   if (!listed) throw new Error('The download held no points.');
-  if (version === null || version < 0 || !Number.isSafeInteger(version))
+  if (typeof version !== 'number' || version < 0 || !Number.isSafeInteger(version))
     throw new Error('The download had no valid version number.');
-  if (promised === null) throw new Error('The download had no point count.');
+  if (typeof promised !== 'number') throw new Error('The download had no point count.');
   if (promised !== listed)
     throw new Error(`The download held ${countOf(listed, 'point')} instead of ${formatCount(promised)}.`);
-  return { version, attribution };
+  return {
+    version,
+    attribution: typeof attribution === 'string' ? attribution.slice(0, MAX_ATTRIBUTION_LENGTH) : null,
+  };
 }
 
 /** Folds the names that SQLite couldn't. */
@@ -83,7 +79,7 @@ async function foldRemainingNames(sql: Sql): Promise<void> {
     const last = rows.at(-1);
     if (!last) return;
     await sql.run('UPDATE pois SET folded = value ->> 1 FROM json_each(?) WHERE pois.rowid = value ->> 0', [
-      JSON.stringify(rows.map(({ poiRow, name }) => [poiRow, foldName(name)])),
+      JSON.stringify(rows.map(({ poiRow, name }) => [poiRow, `${foldName(name)} `])),
     ]);
     after = last.poiRow;
   }
@@ -106,9 +102,11 @@ function explainRefusal(error: unknown): never {
  */
 export async function replaceDataset(
   sql: Sql,
-  body: Uint8Array,
+  bytes: Uint8Array,
   { etag, syncedAt }: Pick<DataVersion, 'etag' | 'syncedAt'>,
 ): Promise<DataVersion> {
+  const isMarked = BYTE_ORDER_MARK.every((byte, index) => bytes[index] === byte);
+  const body = isMarked ? bytes.slice(BYTE_ORDER_MARK.length) : bytes;
   const { version, attribution } = await readHeader(sql, body);
   await sql.exec(`${DROP_INDEXES}; DELETE FROM pois; DELETE FROM cells; DELETE FROM dataset`);
   const { changes: poiCount } = await sql.run(INSERT_POIS, { $body: body }).catch(explainRefusal);

@@ -25,10 +25,12 @@ export const POI_COLUMNS = Object.keys(POI_FIELDS).join(', ');
 
 export const CREATE_INDEXES = `
   CREATE UNIQUE INDEX pois_by_id ON pois (id);
+  CREATE INDEX pois_by_name ON pois (folded);
   CREATE INDEX pois_by_place ON pois (category, lat, lon, folded)`;
 
-export const DROP_INDEXES = 'DROP INDEX pois_by_id; DROP INDEX pois_by_place';
+export const DROP_INDEXES = 'DROP INDEX pois_by_id; DROP INDEX pois_by_name; DROP INDEX pois_by_place';
 
+/** `folded` is the folded name and a space, so that a search can ask for the end of any word. */
 const SCHEMA = `
   CREATE TABLE dataset (
     version INTEGER NOT NULL, poiCount INTEGER NOT NULL, attribution TEXT, etag TEXT, syncedAt TEXT NOT NULL

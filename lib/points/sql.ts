@@ -3,16 +3,15 @@ import type { Sql, SqlValue } from '@/lib/db/database';
 import { splitAtAntimeridian, type Box } from '@/lib/geo/box';
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, type Position } from '@/lib/geo/sphere';
 
-import type { NearbyPoi } from './place';
 import { POI_FIELDS, type Poi } from './record';
 import { POI_COLUMNS } from './schema';
 
 /** Makes a value a parameter of the statement being written, and gives the text that stands for it. */
 export type Bind = (value: SqlValue) => string;
 
-type Statement = (bind: Bind) => string;
+export type WriteSql = (bind: Bind) => string;
 
-export function select<Row>(sql: Sql, write: Statement): Promise<Row[]> {
+export function select<Row>(sql: Sql, write: WriteSql): Promise<Row[]> {
   const params: Record<string, SqlValue> = {};
   let count = 0;
   const source = write((value) => {
@@ -28,7 +27,7 @@ const OPTIONAL_FIELDS = (Object.keys(POI_FIELDS) as (keyof Poi)[]).filter(
 );
 
 /** As `select`, for rows that are points: a field that the record left out is left out again. */
-export async function selectPois<Row extends Poi>(sql: Sql, write: Statement): Promise<Row[]> {
+export async function selectPois<Row extends Poi>(sql: Sql, write: WriteSql): Promise<Row[]> {
   const rows = await select<Row>(sql, write);
   for (const row of rows) for (const field of OPTIONAL_FIELDS) if (row[field] === null) delete row[field];
   return rows;
@@ -42,18 +41,13 @@ export async function selectByKey(
   if (keys.length === 0) return [];
   return selectPois(
     sql,
-    (bind) => `SELECT ${POI_COLUMNS} FROM pois
-      WHERE ${column} IN (SELECT value FROM json_each(${bind(JSON.stringify(keys))}))`,
+    (bind) => `SELECT ${POI_COLUMNS} FROM pois WHERE ${inListSql(bind, column, JSON.stringify(keys))}`,
   );
 }
 
-/** The points that a statement picks as `poiRow` and `distanceM`, nearest first. Picking needs only the index. */
-export function selectNearby(sql: Sql, pick: Statement): Promise<NearbyPoi[]> {
-  return selectPois(
-    sql,
-    (bind) => `SELECT ${POI_COLUMNS}, distanceM FROM (${pick(bind)})
-      CROSS JOIN pois ON pois.rowid = poiRow ORDER BY distanceM, poiRow`,
-  );
+/** The list is a JSON array, so that no length of it runs out of parameters. */
+export function inListSql(bind: Bind, column: string, list: string): string {
+  return `${column} IN (SELECT value FROM json_each(${bind(list)}))`;
 }
 
 /** Haversine metres from the origin to a row. */
