@@ -14,6 +14,7 @@ import { watch } from './watch';
 const REMEASURE_M = 250;
 
 interface SearchState {
+  query: string;
   /** Null until there is an answer. It stays while the next is looked up, so the list doesn't flicker. */
   results: readonly NearbyPoi[] | null;
   failure: string | null;
@@ -25,29 +26,27 @@ export interface SearchStore extends StoreApi<SearchState> {
   start(): Stop;
 }
 
-const NOTHING: SearchState = { results: null, failure: null };
+const NO_ANSWER = { results: null, failure: null };
 
 export function createSearchStore({ map, points }: Core): SearchStore {
-  const store = createStore<SearchState>(() => NOTHING);
-  let newest = '';
+  const store = createStore<SearchState>(() => ({ query: '', ...NO_ANSWER }));
   let measuredFrom = map.getState().origin;
 
   const refresh = coalesce(async () => {
-    const query = newest;
+    const { query } = store.getState();
     if (!isSearchable(query)) return;
     measuredFrom = map.getState().origin;
     const answer = await points.queries.search(query, measuredFrom).then(
       (results) => ({ results, failure: null }),
       (error: unknown) => ({ results: null, failure: storageFailure(error) }),
     );
-    if (query === newest) store.setState(answer);
+    if (query === store.getState().query) store.setState(answer);
   });
 
   return {
     ...store,
     find(query) {
-      newest = query;
-      if (!isSearchable(query)) store.setState(NOTHING);
+      store.setState(isSearchable(query) ? { query } : { query, ...NO_ANSWER });
       return refresh();
     },
     start: () =>
@@ -56,7 +55,7 @@ export function createSearchStore({ map, points }: Core): SearchStore {
         watch(
           map,
           ({ origin }) => origin,
-          (origin) => isSearchable(newest) && distanceM(origin, measuredFrom) >= REMEASURE_M && refresh(),
+          (origin) => distanceM(origin, measuredFrom) >= REMEASURE_M && refresh(),
         ),
       ]),
   };

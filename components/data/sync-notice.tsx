@@ -23,7 +23,7 @@ export function SyncNotice({ variant = 'floating' }: Props): ReactElement | null
     return <Notice {...notice} icon="cloud-off-outline" text="Point data downloads on first connection" />;
   if (failure) {
     const action = { label: 'Try again', onPress: points.updateNow };
-    return <Notice {...notice} light="red" text={`No point data yet. ${failure}`} action={action} />;
+    return <Notice {...notice} light="red" text={`Point data is missing. ${failure}`} action={action} />;
   }
   if (waitsFor !== 'wifi') return null;
   const action = { label: 'Download now', onPress: points.updateNow };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { NEAREST_GROUPS } from '@/constants/categories';
-import { compassWord, formatDistance } from '@/lib/format/distance';
+import { compassLetters, formatDistance } from '@/lib/format/distance';
 import { bearingDeg, distanceM } from '@/lib/geo/sphere';
 
 import { settle } from '../../support/clock';
@@ -33,7 +33,7 @@ test('the nearest pub can lie across 180°', async () => {
 
   expect(first.name).toBe('Chatham');
   expect(formatDistance(first.distanceM, 'glance')).toBe('283 km');
-  expect(compassWord(bearingDeg(origin, first))).toBe('east');
+  expect(compassLetters(bearingDeg(origin, first))).toBe('E');
 });
 
 test('a point in the corner of a search box doesn’t beat a nearer one just outside it', async () => {
