@@ -67,7 +67,8 @@ export function createPointEditorStore(
   });
 
   function update(fields: Partial<CustomPoint>): Promise<void> {
-    setState(({ draft }) => ({ draft: draft && { ...draft, point: { ...draft.point, ...fields } } }));
+    const { draft } = getState();
+    setState({ draft: draft && { ...draft, point: { ...draft.point, ...fields } }, failure: null });
     return storeDraft();
   }
 
@@ -123,8 +124,9 @@ export function createPointEditorStore(
     },
     async save() {
       const { name = '', note = '' } = getState().draft?.point ?? {};
-      setState({ submitted: true });
-      if (nameProblem(name) || noteProblem(note)) return;
+      const faulty = (nameProblem(name) && 'name') || (noteProblem(note) && 'note');
+      // The field's own error may be scrolled out of sight.
+      if (faulty) return setState({ submitted: true, failure: `Couldn’t save. Check the ${faulty}.` });
       await finish('Couldn’t save', (point) => stored.write({ ...point, name: name.trim() }));
     },
     deletePoint: () => finish('Couldn’t delete', stored.delete),

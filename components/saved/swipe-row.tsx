@@ -29,8 +29,10 @@ function renderUnderside(): ReactElement {
 }
 
 /** A row that a swipe to the left removes. */
-export function SwipeRow({ onRemove, ...row }: Props): ReactElement {
+export function SwipeRow({ onPress, onRemove, ...row }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
+  /** A mouse ends each swipe with a click. */
+  const swiping = useRef(false);
 
   function swiped(): void {
     // The row stays if the traveller thinks again, or the removal fails.
@@ -43,9 +45,16 @@ export function SwipeRow({ onRemove, ...row }: Props): ReactElement {
       ref={swipeable}
       rightThreshold={SWIPE_DISTANCE}
       renderRightActions={renderUnderside}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
       onSwipeableWillOpen={swiped}
     >
-      <PlaceRow {...row} accessibilityActions={ACTIONS} onAccessibilityAction={onRemove} />
+      <PlaceRow
+        {...row}
+        onPress={() => !swiping.current && onPress()}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={onRemove}
+      />
     </Swipeable>
   );
 }
