@@ -10,7 +10,7 @@ import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { Screen } from './screen';
 
-interface Props extends Omit<ComponentProps<typeof Screen>, 'accessory'> {
+interface Props extends Omit<ComponentProps<typeof Screen>, 'accessory' | 'titleVariant'> {
   onClose(): void;
   /** Stays in view, above the keyboard. */
   footer?: ReactNode;
@@ -32,7 +32,11 @@ export function ModalScreen({ onClose, footer, ...screen }: Props): ReactElement
         style={[styles.cover, { paddingBottom: bottom }]}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.cover}>
-          <Screen {...screen} accessory={<IconButton icon="close" label="Close" onPress={onClose} />} />
+          <Screen
+            {...screen}
+            titleVariant="title"
+            accessory={<IconButton icon="close" label="Close" onPress={onClose} />}
+          />
           {footer && <Footer>{footer}</Footer>}
         </KeyboardAvoidingView>
       </View>

@@ -8,6 +8,7 @@ import { Text } from './text';
 
 interface Props {
   title: string;
+  titleVariant?: 'screenTitle' | 'title';
   /** Sits at the end of the title row. */
   accessory?: ReactNode;
   /** Set it to false for a child that scrolls itself, and give that child `SCREEN_CONTENT`. */
@@ -22,12 +23,18 @@ export const SCREEN_CONTENT: ViewStyle = {
   paddingBottom: SPACE.xl,
 };
 
-export function Screen({ title, accessory, scrolls = true, children }: Props): ReactElement {
+export function Screen({
+  title,
+  titleVariant = 'screenTitle',
+  accessory,
+  scrolls = true,
+  children,
+}: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <View style={styles.head}>
-        <Text variant="screenTitle" role="heading" style={styles.title}>
+        <Text variant={titleVariant} role="heading" style={styles.title}>
           {title}
         </Text>
         {accessory}

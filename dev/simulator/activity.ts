@@ -1,3 +1,4 @@
+import { createQueue } from '@/lib/async/queue';
 import type { DatabaseFiles } from '@/lib/db/database';
 
 /** Follows the app's outstanding work, so that a script can wait until the app has dealt with something. */
@@ -25,10 +26,12 @@ export function createActivity(): Activity {
 }
 
 export function trackDatabases(files: DatabaseFiles, { track }: Activity): DatabaseFiles {
+  // Two opens at once make expo-sqlite's web worker load SQLite twice, and mix up the files.
+  const inTurn = createQueue();
   return {
     remove: (name) => track(files.remove(name)),
     async open(name) {
-      const sql = await track(files.open(name));
+      const sql = await track(inTurn(() => files.open(name)));
       return {
         exec: (source) => track(sql.exec(source)),
         run: (source, params) => track(sql.run(source, params)),

@@ -17,6 +17,10 @@
   isolation: isolate;
   background: #fff;
 }
+/* Unlike a phone, a browser scrolls hidden overflow to reach a control, which would displace an opening sheet. */
+.phone [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
 .waiting {
   margin: auto;
   padding: 32px;
