@@ -34,8 +34,7 @@ interface TilesState {
   hint: TileHint | null;
   /** A style that has this view saved, when there is no signal and the present one hasn't. */
   offer: MapStyleId | null;
-  /** Null until the index has been read. */
-  totals: readonly TileTotal[] | null;
+  totals: readonly TileTotal[];
 }
 
 export interface TilesStore extends StoreApi<TilesState> {
@@ -62,7 +61,7 @@ export function createTilesStore(
   const versions = { epoch: 0, revision: 0 };
   let shownKey: string | null = null;
   let report: ViewReport | null = null;
-  let totals: TilesState['totals'] = null;
+  let totals: TilesState['totals'] = [];
   let cleared = false;
   let wwwStaysRed = false;
   let stopWatchingWww: Stop | null = null;

@@ -1,8 +1,9 @@
 import type { MapStyleId } from '@/constants/map-styles';
 import { MIN_ZOOM, type Viewport } from '@/lib/map/viewport';
 
-import { sumBytes, type TileCache } from './cache';
+import type { TileCache } from './cache';
 import { countTiles, rangesOfBox, rangesOfView, tileLevel, type TileRange } from './grid';
+import { bytesHeld } from './room';
 import { deepestLevel, tileSizeOf } from './source-choice';
 import type { TileSources } from './sources';
 
@@ -97,7 +98,7 @@ export async function estimateAreas(
     const held = await cache.savedIn(style, ranges);
     const missingTiles = ranges.reduce((sum, range) => sum + countTiles(range), 0) - held.tiles;
     const missingBytes = Math.ceil(missingTiles * tileBytes);
-    const displacedBytes = Math.max(0, sumBytes(saved) + missingBytes - limitBytes);
+    const displacedBytes = Math.max(0, bytesHeld(saved) + missingBytes - limitBytes);
     const exceeds =
       held.bytes + missingBytes > limitBytes
         ? 'cache'

@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services';
 
 import { tilePath, type Tile } from './grid';
 import { mend, reconcile } from './reconcile';
+import { bytesHeld, CACHE_BYTES, chooseVictims, DISK_RESERVE_BYTES, SHARE } from './room';
 import { createShelf } from './shelf';
 import { tileSizeOf } from './source-choice';
 import {
@@ -13,14 +14,6 @@ import {
   type TileRow,
   type TileTotal,
 } from './tile-index';
-
-export const CACHE_BYTES = 1e9;
-
-/** Each kind has its own share, so that zooming in far from a signal never pushes a saved tile out. */
-const SHARE: Record<TileKind, number> = { saved: 0.98, enlarged: 0.02 };
-
-/** With less than this free the cache stops growing, which leaves room for tracks and photos. */
-const DISK_RESERVE_BYTES = 100e6;
 
 /** Rows by tile path. */
 export type HeldTiles = Map<string, TileRow>;
@@ -46,10 +39,6 @@ interface CacheOptions {
   capBytes?: number;
   onTotals(totals: readonly TileTotal[]): void;
   onWritten(tile: Tile): void;
-}
-
-export function sumBytes(parts: readonly { bytes: number }[]): number {
-  return parts.reduce((sum, { bytes }) => sum + bytes, 0);
 }
 
 export function createTileCache(
@@ -105,27 +94,15 @@ export function createTileCache(
     return new Map((await index.find(tiles)).map((row) => [tilePath(row), row]));
   }
 
-  /** The least recently used tiles that must go for this one to be stored. */
   async function victimsFor(row: TileRow, before: TileRow | undefined): Promise<TileRow[]> {
     const growth = row.bytes - (before?.kind === row.kind ? before.bytes : 0);
-    const overCap =
-      sumBytes(totals.filter(({ kind }) => kind === row.kind)) + growth - capBytes * SHARE[row.kind];
-    // If making room didn't help last time, more of it would only empty the cache.
-    const overDisk = !lastWriteFailed && (await files.freeBytes()) < DISK_RESERVE_BYTES ? growth : 0;
-    if (overCap <= 0 && overDisk <= 0) return [];
-
-    for (let count = 8; ; count *= 8) {
-      const oldest = await index.leastUsed(row.kind, count);
-      const victims: TileRow[] = [];
-      let freed = 0;
-      for (const candidate of oldest) {
-        if (freed >= overCap && (freed >= overDisk || candidate.used >= presentView)) return victims;
-        if (tilePath(candidate) === tilePath(row)) continue;
-        victims.push(candidate);
-        freed += candidate.bytes;
-      }
-      if (oldest.length < count) return victims;
-    }
+    // If making room on the disk didn't help last time, more of it would only empty the cache.
+    const diskIsLow = !lastWriteFailed && (await files.freeBytes()) < DISK_RESERVE_BYTES;
+    return chooseVictims(index, row, {
+      capBytes: bytesHeld(totals, row.kind) + growth - capBytes * SHARE[row.kind],
+      diskBytes: diskIsLow ? growth : 0,
+      spareFrom: presentView,
+    });
   }
 
   async function store(

@@ -2,11 +2,12 @@ import type { Services } from '@/lib/services';
 import { SECOND } from '@/lib/time/clock';
 
 import type { Area } from './area';
-import { sumBytes, type TileCache } from './cache';
+import type { TileCache } from './cache';
 import type { Downloads } from './downloads';
 import type { Download, Outcome } from './fetch-tile';
 import { tilePath, tilesIn, type Tile } from './grid';
 import { downloadsFor } from './plan';
+import { bytesHeld } from './room';
 
 const BATCH_TILES = 200;
 const RETRY_MS = 5 * SECOND;
@@ -94,7 +95,7 @@ export async function saveArea(
       const { limitBytes, diskBytes } = await cache.room();
       if (missing.length > 0 && diskBytes === 0) ending ??= 'disk';
       await fetchAll(missing.filter(({ tile, source }) => source.fetchAhead && !downloads.isAbsent(tile)));
-      areaBytes += sumBytes([...(await cache.find(batch)).values()]);
+      areaBytes += bytesHeld([...(await cache.find(batch)).values()]);
       if (areaBytes > limitBytes) ending ??= 'cache';
       if (ending) return ending;
     }
