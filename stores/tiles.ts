@@ -8,7 +8,6 @@ import { MAX_ZOOM } from '@/lib/map/viewport';
 import { createTileCache } from '@/lib/tiles/cache';
 import { bestOtherStyle, isMostlyGrey, readCoverages, type Coverages } from '@/lib/tiles/coverage';
 import { createDownloads } from '@/lib/tiles/downloads';
-import { fetchTile } from '@/lib/tiles/fetch-tile';
 import { hintFor, type TileHint } from '@/lib/tiles/hint';
 import { MOST_LEVELS_ENLARGED, planKey, planView, suppliedFor } from '@/lib/tiles/plan';
 import { createRedraws } from '@/lib/tiles/redraws';
@@ -121,9 +120,7 @@ export function createTilesStore(
       showTotals.request();
     },
   });
-  const downloads = createDownloads(clock, (download, signal) =>
-    fetchTile(services, cache, download, signal),
-  );
+  const downloads = createDownloads(services, cache);
   const area = createAreaSavingStore(core, { cache, downloads });
   const loader = createViewLoader(services, cache, downloads, {
     onError: unreadable,

@@ -34,11 +34,7 @@ const fromNetwork =
       )
       .catch(() => null);
 
-export function createBaseLayerView(
-  map: LeafletMap,
-  servicesUrl: string,
-  fetch: Fetch = (url, init) => globalThis.fetch(url, init),
-): BaseLayerView {
+export function createBaseLayerView(map: LeafletMap, servicesUrl: string, fetch: Fetch): BaseLayerView {
   let shown: { base: BaseLayer; name: string; layer: PictureLayer } | null = null;
 
   function readerFor(base: BaseLayer): ReadPicture {

@@ -6,14 +6,7 @@ import { mend, reconcile } from './reconcile';
 import { bytesHeld, CACHE_BYTES, chooseVictims, DISK_RESERVE_BYTES, SHARE } from './room';
 import { createShelf } from './shelf';
 import { tileSizeOf } from './source-choice';
-import {
-  openTileIndex,
-  type Freshness,
-  type TileIndex,
-  type TileKind,
-  type TileRow,
-  type TileTotal,
-} from './tile-index';
+import { openTileIndex, type Freshness, type TileIndex, type TileRow, type TileTotal } from './tile-index';
 
 /** Rows by tile path. */
 export type HeldTiles = Map<string, TileRow>;

@@ -1,6 +1,8 @@
-import { HOUR, MINUTE, SECOND, type Clock } from '@/lib/time/clock';
+import type { Services } from '@/lib/services';
+import { HOUR, MINUTE, SECOND } from '@/lib/time/clock';
 
-import type { Download, FetchResult, Outcome } from './fetch-tile';
+import type { TileCache } from './cache';
+import { fetchTile, type Download, type Outcome } from './fetch-tile';
 import { tilePath, type Tile } from './grid';
 import type { TileSource } from './sources';
 
@@ -21,6 +23,8 @@ export interface Downloads {
   want(lane: Lane, downloads: readonly Download[], onDone?: (tile: Tile, outcome: Outcome) => void): void;
   /** False when the lane is empty, or waits only for a source that is being rested. */
   isBusy(lane: Lane): boolean;
+  /** Why the sources that the lane waits for are being rested. */
+  heldUpBy(lane: Lane): Outcome[];
   /** Whether the source has said, since the app started, that it has no such tile. */
   isAbsent(tile: Tile): boolean;
 }
@@ -31,8 +35,8 @@ export function backOffMs(failures: number): number {
 }
 
 export function createDownloads(
-  clock: Clock,
-  fetch: (download: Download, signal: AbortSignal) => Promise<FetchResult>,
+  services: Pick<Services, 'clock' | 'httpGet' | 'tiles'>,
+  cache: TileCache,
 ): Downloads {
   const lanes: Record<Lane, { wanted: Map<string, Download>; onDone?(tile: Tile, outcome: Outcome): void }> =
     {
@@ -41,15 +45,15 @@ export function createDownloads(
     };
   const open = new Map<string, AbortController>();
   const absent = new Set<string>();
-  const resting = new Set<TileSource>();
+  const resting = new Map<TileSource, Outcome>();
   const restsInARow = new Map<TileSource, number>();
 
-  function rest(source: TileSource, askedMs: number): void {
+  function rest(source: TileSource, why: Outcome, askedMs: number): void {
     if (resting.has(source)) return;
     const count = (restsInARow.get(source) ?? 0) + 1;
     restsInARow.set(source, count);
-    resting.add(source);
-    clock.after(Math.min(HOUR, Math.max(askedMs, backOffMs(count))), () => {
+    resting.set(source, why);
+    services.clock.after(Math.min(HOUR, Math.max(askedMs, backOffMs(count))), () => {
       resting.delete(source);
       startMore();
     });
@@ -58,11 +62,11 @@ export function createDownloads(
   async function start(path: string, download: Download): Promise<void> {
     const request = new AbortController();
     open.set(path, request);
-    const { outcome, restMs } = await fetch(download, request.signal);
+    const { outcome, restMs } = await fetchTile(services, cache, download, request.signal);
     if (request.signal.aborted) return;
     open.delete(path);
 
-    if (restMs !== undefined) rest(download.source, restMs);
+    if (restMs !== undefined) rest(download.source, outcome, restMs);
     if (outcome === 'saved') restsInARow.delete(download.source);
     if (absent.size >= MOST_ABSENT_TILES) absent.clear();
     if (outcome === 'absent') absent.add(path);
@@ -91,6 +95,7 @@ export function createDownloads(
     },
     isBusy: (lane) =>
       [...lanes[lane].wanted].some(([path, { source }]) => open.has(path) || !resting.has(source)),
+    heldUpBy: (lane) => [...lanes[lane].wanted.values()].flatMap(({ source }) => resting.get(source) ?? []),
     isAbsent: (tile) => absent.size > 0 && absent.has(tilePath(tile)),
   };
 }

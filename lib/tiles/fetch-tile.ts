@@ -17,7 +17,7 @@ export interface Download {
 /** `absent`: the source has no such tile. `refused`: it answered with something else. `unstored`: the write failed. */
 export type Outcome = 'saved' | 'absent' | 'refused' | 'unreachable' | 'unstored';
 
-export interface FetchResult {
+interface FetchResult {
   outcome: Outcome;
   /** Set when the source should be left alone for a while: the least wait that it asked for. */
   restMs?: number;
@@ -71,7 +71,8 @@ export async function fetchTile(
     else return { outcome: 'refused' };
     return { outcome: 'saved' };
   } catch (error) {
-    if (!(error instanceof HttpError)) return { outcome: 'unstored' };
+    // Fetching what can't be stored only wastes the traveller's data.
+    if (!(error instanceof HttpError)) return { outcome: 'unstored', restMs: 0 };
     return { outcome: error.failure === 'too-large' ? 'refused' : 'unreachable' };
   }
 }

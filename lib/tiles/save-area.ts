@@ -3,7 +3,7 @@ import { SECOND } from '@/lib/time/clock';
 
 import type { Area } from './area';
 import type { TileCache } from './cache';
-import type { Downloads } from './downloads';
+import { CONNECTIONS, type Downloads } from './downloads';
 import type { Download, Outcome } from './fetch-tile';
 import { tilePath, tilesIn, type Tile } from './grid';
 import { downloadsFor } from './plan';
@@ -53,7 +53,8 @@ export async function saveArea(
 
   async function fetchAll(missing: readonly Download[]): Promise<void> {
     const left = new Map(missing.map((download) => [tilePath(download.tile), { download, refusals: 0 }]));
-    let unanswered = 0;
+    let outstanding = 0;
+    let unreachableInARow = 0;
 
     function record(tile: Tile, outcome: Outcome): void {
       const entry = left.get(tilePath(tile));
@@ -65,24 +66,27 @@ export async function saveArea(
         refusalsInARow++;
         if (++entry.refusals === TRIES && left.delete(tilePath(tile))) skippedTiles++;
       }
+      unreachableInARow = outcome === 'unreachable' ? unreachableInARow + 1 : 0;
       onProgress({ doneTiles, waiting: outcome === 'unreachable' });
       if (outcome === 'unstored') end('disk');
       else if (Math.max(skippedTiles, refusalsInARow) > MOST_SKIPPED_TILES) end('incomplete');
-      else if (--unanswered === 0) resume();
+      else if (--outstanding === 0 || unreachableInARow >= CONNECTIONS) resume();
     }
 
     while (left.size > 0 && !ending) {
       await new Promise<void>((resolve) => {
         resume = resolve;
-        unanswered = left.size;
+        outstanding = left.size;
+        unreachableInARow = 0;
         downloads.want(
           'area',
           [...left.values()].map(({ download }) => download),
           record,
         );
       });
-      if (left.size > 0 && !ending)
-        await new Promise<void>((resolve) => clock.after(RETRY_MS, (resume = resolve)));
+      if (ending) return;
+      downloads.want('area', []);
+      if (left.size > 0) await new Promise<void>((resolve) => clock.after(RETRY_MS, (resume = resolve)));
     }
   }
 

@@ -151,7 +151,7 @@ export function createViewLoader(
     }
     await enlarge(visit, held);
     if (visit !== current) return;
-    const faults = new Set(visit.faults.values());
+    const faults = new Set([...visit.faults.values(), ...downloads.heldUpBy('view')]);
     const fault = (['unstored', 'refused', 'unreachable'] as const).find((kind) => faults.has(kind)) ?? null;
     onReport({ plan, coverage: coverageOf(sources, plan.visible, held, downloads.isAbsent), fault });
   }
