@@ -23,7 +23,8 @@ export function StyleButton(): ReactElement {
   function offerAreas(estimated: readonly Area[]): void {
     setPicking(false);
     setAreas(estimated);
-    if (estimated.length === 0) notices.toast(`${name} has no map to save here. Try another style.`);
+    if (estimated.length === 0)
+      notices.toast(`${name} can’t be saved ahead here. What you view online is still saved.`);
   }
 
   return (

@@ -2,9 +2,9 @@ import type { MapStyleId } from '@/constants/map-styles';
 import { MIN_ZOOM, type Viewport } from '@/lib/map/viewport';
 
 import type { TileCache } from './cache';
-import { countTiles, rangesOfBox, rangesOfView, tileLevel, type TileRange } from './grid';
+import { countTiles, rangesOfBox, rangesOfView, tileLevel, tilesInView, type TileRange } from './grid';
 import { bytesHeld } from './room';
-import { deepestLevel, tileSizeOf } from './source-choice';
+import { deepestLevel, sourceOf, tileSizeOf } from './source-choice';
 import type { TileSources } from './sources';
 
 const DETAILS = [
@@ -69,13 +69,17 @@ export function allowsSavingAreas(sources: TileSources, style: MapStyleId): bool
   return sources[style]?.some(({ fetchAhead }) => fetchAhead) ?? false;
 }
 
-/** The choices for saving a view, least detail first. Empty where there is nothing that may be fetched ahead. */
+/** The choices for saving a view, least detail first. Empty unless all its sources allow fetching ahead. */
 export async function estimateAreas(
   sources: TileSources,
   cache: TileCache,
   style: MapStyleId,
   view: Viewport,
 ): Promise<Area[]> {
+  const shownLevel = Math.min(tileLevel(view.zoom), deepestLevel(sources, style));
+  const suppliers = tilesInView(style, view, shownLevel).flatMap((tile) => sourceOf(sources, tile) ?? []);
+  if (suppliers.length === 0 || suppliers.some(({ fetchAhead }) => !fetchAhead)) return [];
+
   const { limitBytes, diskBytes, totals } = await cache.room();
   const saved = totals.filter(({ kind }) => kind === 'saved');
   const sample = saved.find((total) => total.style === style && total.tiles >= ENOUGH_TO_AVERAGE);
@@ -84,15 +88,13 @@ export async function estimateAreas(
     : USUAL_TILE_BYTES * (tileSizeOf(sources, style) / 256) ** 2;
 
   const areas: Area[] = [];
-  let ranges: TileRange[] = [];
+  const ranges: TileRange[] = [];
   let z = MIN_ZOOM;
-  const shownLevel = Math.min(tileLevel(view.zoom), deepestLevel(sources, style));
   for (const { name, level } of DETAILS) {
     // Less detail than is on screen isn't worth offering.
     if (level < shownLevel && name !== 'Streets') continue;
     const before = ranges.length;
-    for (; z <= Math.max(level, shownLevel); z++)
-      ranges = [...ranges, ...fetchableRanges(sources, style, view, z)];
+    for (; z <= Math.max(level, shownLevel); z++) ranges.push(...fetchableRanges(sources, style, view, z));
     if (ranges.length === before) continue;
 
     const held = await cache.savedIn(style, ranges);

@@ -25,7 +25,8 @@ export function pngTile(text = '', size = 256) {
   ]);
 }
 
-export const textOfTile = (bytes) => bytes && /Title\0<(.*?)>/.exec(Buffer.from(bytes).toString('latin1'))[1];
+export const textOfTile = (bytes) =>
+  bytes && /Title\0<(.*?)>/.exec(Buffer.from(bytes).toString('latin1'))[1].trim();
 
 /** `TileFiles` over `contents`, a map from path to bytes. An enlarged tile's text says what it was cut from. */
 export function memoryTileFiles() {

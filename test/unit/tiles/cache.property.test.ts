@@ -43,7 +43,6 @@ function createRig() {
   const lastUse = new Map();
   const rig = { clock, network: 'good', fault: null, broken: [], evictions: 0, kills: 0, app: null };
   let time = 0;
-  let clearing = false;
 
   const held = () =>
     [...contents.keys()].filter((path) => !path.endsWith(MARK) && !path.startsWith('discarded'));
@@ -140,7 +139,7 @@ function createRig() {
   rig.run = async ({ action, style, zoom, east, network, fault }) => {
     Object.assign(rig, { network, fault: { ...fault } });
     const started = time;
-    clearing = action === 'clear';
+    const clearing = action === 'clear';
     if (action === 'age') clock.shift(40 * DAY);
     if (action === 'restart') rig.app = await rig.close().then(launch);
     if (clearing) rig.app.cache.clear(() => {}).catch(() => {});
@@ -180,7 +179,7 @@ function createRig() {
     expect([...contents].map(([path, bytes]) => `${path} ${bytes.length}`).sort()).toEqual(expected.sort());
     expect([...total]).toEqual([rows.length, rows.reduce((sum, { bytes }) => sum + bytes, 0)]);
     const saved = held().filter(isSaved);
-    expect(saved.map((path) => textOfTile(contents.get(path)).trim())).toEqual(saved);
+    expect(saved.map((path) => textOfTile(contents.get(path)))).toEqual(saved);
     expect(rig.broken).toEqual([]);
   };
 
