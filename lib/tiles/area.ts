@@ -107,7 +107,15 @@ export async function estimateAreas(
         : missingBytes - displacedBytes > diskBytes
           ? 'disk'
           : null;
-    areas.push({ style, detail: name, ranges, missingTiles, missingBytes, displacedBytes, exceeds });
+    areas.push({
+      style,
+      detail: name,
+      ranges: [...ranges],
+      missingTiles,
+      missingBytes,
+      displacedBytes,
+      exceeds,
+    });
   }
   return areas;
 }

@@ -44,6 +44,8 @@ interface Visit {
   counted: boolean;
   ahead: boolean;
   patient: boolean;
+  /** The tiles on screen that have been asked for and are still to come. */
+  awaited: Set<string>;
   /** Tiles not to be fetched, and not to be enlarged, again before the next retry. */
   fetched: Set<string>;
   enlarged: Set<string>;
@@ -97,7 +99,10 @@ export function createViewLoader(
       visit.faults.set(path, outcome);
       visit.stopRetry ??= clock.after(backOffMs(++visit.retries), () => retry(visit));
     }
-    wake();
+    // Most tiles change nothing about what to do next, and needn't cost another look at the index.
+    const completesView = visit.awaited.delete(path) && visit.awaited.size === 0;
+    const fillsGap = !visit.patient && visit.awaited.size > 0;
+    if (outcome !== 'saved' || completesView || fillsGap || !downloads.isBusy('view')) wake();
   }
 
   /** Returns whether any tile on screen is still to come. */
@@ -118,7 +123,8 @@ export function createViewLoader(
       list.filter(isDue).sort((a, b) => hasFailed(a) - hasFailed(b));
     const wanted = [inView.missing, inView.old, ahead].flatMap(inOrder);
     downloads.want('view', wanted, (tile, outcome) => record(visit, tile, outcome));
-    return inView.missing.some(isDue) && downloads.isBusy('view');
+    visit.awaited = new Set(inView.missing.filter(isDue).map(({ tile }) => tilePath(tile)));
+    return visit.awaited.size > 0 && downloads.isBusy('view');
   }
 
   async function enlarge(visit: Visit, held: HeldTiles): Promise<void> {
@@ -165,6 +171,7 @@ export function createViewLoader(
         counted: false,
         ahead: false,
         patient: true,
+        awaited: new Set(),
         fetched: new Set(),
         enlarged: new Set(),
         faults: new Map(),
