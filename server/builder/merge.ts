@@ -21,7 +21,9 @@ const NAMING_RANK = { own: 0, brand: 1, label: 2 };
 /** Unlike `localeCompare`, this gives the same order on every machine. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
-/** Never looks at file or row, so that the order of the inputs can't change the result. */
+/** Leaves out file and row, so that the order of the inputs can't change the ranking. */
+const contentOf = (candidate: Candidate): string => JSON.stringify({ ...candidate, file: '', row: '' });
+
 function bestFirst(a: Candidate, b: Candidate): number {
   return (
     SOURCES[a.source].rank - SOURCES[b.source].rank ||
@@ -29,10 +31,8 @@ function bestFirst(a: Candidate, b: Candidate): number {
     compareText(b.sourceUpdated ?? '', a.sourceUpdated ?? '') ||
     a.lat - b.lat ||
     a.lon - b.lon ||
-    compareText(a.id, b.id) ||
-    compareText(a.name, b.name) ||
-    // Puts a tower's 5G row before its 4G row.
-    compareText(b.subtype ?? '', a.subtype ?? '')
+    // In reverse, a tower's 5G row comes before its 4G row.
+    compareText(contentOf(b), contentOf(a))
   );
 }
 

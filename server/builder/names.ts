@@ -1,3 +1,5 @@
+import { foldName } from '@/lib/points/fold-name';
+
 import type { SkipReason } from './place';
 
 const MARKED_CLOSED =
@@ -21,7 +23,7 @@ export function tidy(text: string | undefined): string | undefined {
 
 /** A name's words, for comparing: "The Mt. Isa Hotel" and "MOUNT ISA HOTEL" give the same. */
 export function plainName(name: string): string {
-  const words = name.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [name];
+  const words = foldName(name).match(/[\p{L}\p{N}]+/gu) ?? [name];
   return words.filter((word) => word !== 'the' && word !== 'and').join(' ');
 }
 
