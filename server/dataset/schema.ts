@@ -13,7 +13,8 @@ function fieldSchema(rule: FieldRule): z.ZodType {
   if (rule.type === 'number') return z.number().min(rule.min).max(rule.max);
   if (rule.type === 'date') return z.string().refine(startsWithDay, 'Invalid date: expected YYYY-MM-DD');
   const text = z.string().max(rule.maxLength);
-  return rule.required ? text.min(1) : text.nullish();
+  // To the app's SQLite, text that starts with a NUL is empty too.
+  return rule.required ? text.regex(/^[^\0]/, 'Empty: expected some text') : text.nullish();
 }
 
 export const poiSchema = z.object(
