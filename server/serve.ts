@@ -4,18 +4,18 @@ import { createEndpoint } from './endpoint/endpoint';
 import { runCommand } from './run-command';
 
 runCommand(async () => {
-  const { POIS_FILE, PORT, HOST } = process.env;
-  if (!POIS_FILE) throw new Error('Set POIS_FILE to the dataset to serve. `npm run data:build` makes one.');
-  const port = Number(PORT || 8080);
+  const path = process.env.POIS_FILE;
+  if (!path) throw new Error('Set POIS_FILE to the dataset to serve. `npm run data:build` makes one.');
+  const port = Number(process.env.PORT || 8080);
   if (!Number.isInteger(port) || port < 0 || port > 65_535) {
-    throw new Error(`PORT is "${PORT}", but must be a whole number up to 65535.`);
+    throw new Error(`PORT is "${process.env.PORT}", but must be a whole number up to 65535.`);
   }
 
-  const endpoint = await createEndpoint(POIS_FILE, console.log).catch((cause: unknown) => {
-    throw new Error(`Can't serve ${POIS_FILE}: ${errorMessage(cause)}`, { cause });
+  const endpoint = await createEndpoint(path, console.log).catch((cause: unknown) => {
+    throw new Error(`Can't serve ${path}: ${errorMessage(cause)}`, { cause });
   });
   try {
-    console.log(`Serving ${await endpoint.listen({ port, host: HOST || '127.0.0.1' })}/pois`);
+    console.log(`Serving ${await endpoint.listen({ port, host: process.env.HOST || '127.0.0.1' })}/pois`);
   } catch (error) {
     await endpoint.close();
     throw error;

@@ -61,6 +61,8 @@ export function candidatesOf(place: Place, file: string, row: string): Candidate
     const { category } = service;
     const operator = category === 'tower' ? networkName(service.operator, place) : undefined;
     const name = given ?? labelOf(service, operator);
+    // Whoever keeps a list can mend it, while the map will always have unnamed places.
+    if (!name && place.source === 'list') throw new Error('the name is missing.');
     if (!name) return [];
     const group = groupOf({ category, operator });
     const candidate: Candidate = {

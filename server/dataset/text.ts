@@ -56,7 +56,8 @@ export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    const message = errorMessage(cause);
+    if (!text.trim()) throw new Error('it is empty.', { cause });
+    const message = errorMessage(cause).replace(/\s+/g, ' ');
     const line = text.slice(0, Number(/at position (\d+)/.exec(message)?.[1] ?? 0)).split('\n').length;
     const where = line > 1 ? ` at line ${line}` : '';
     throw new Error(`it is cut short or isn't valid JSON${where} (${message}).`, { cause });

@@ -20,6 +20,12 @@ export const POSITION_ALIASES = { lat: ['latitude', 'y'], lon: ['longitude', 'ln
 /** A heading or coded value without its case, spacing or punctuation: "RFNSA ID" is "rfnsaid". */
 export const keyword = (text: string): string => text.toLowerCase().replace(/[^a-z\d]/g, '');
 
+/** Undoes a spreadsheet's formatting: "0800005", "800,005" and "800005.00" are one number. Other text stays. */
+export function plainNumber(text: string): string {
+  const digits = /^0*(\d+|\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]00?)?$/.exec(text)?.[1];
+  return digits?.replace(/\D/g, '') ?? text;
+}
+
 function degreesOf(text: string, axis: string): number {
   if (!text) throw new Error(`the ${axis} is missing.`);
   const [, sign, digits, side] =

@@ -1,11 +1,8 @@
 import { hashOf } from '../place';
-import { positionOf, type Layout } from './layout';
+import { plainNumber, positionOf, type Layout } from './layout';
 
 /** Newest first, by how each generation's band columns start. The bands differ from operator to operator. */
 const GENERATIONS = { '5G': /^nr\d/, '4G': /^lte\d/, '3G': /^(umts|wcdma)\d/ };
-
-/** Undoes a spreadsheet's formatting: "0800005", "800,005" and "800005.00" are one number. */
-const wholeNumber = (text: string): string => text.replace(/[.,]00?$|^0+|[.,'’\s]/g, '');
 
 /** The ACCC's Mobile Infrastructure Report. */
 export const MOBILE_SITES: Layout = {
@@ -21,10 +18,10 @@ export const MOBILE_SITES: Layout = {
       const { lat, lon } = positionOf(row);
       const operator = row('mno');
       if (!operator) throw new Error('the operator (MNO) is missing.');
-      const year = wholeNumber(row('year'));
+      const year = plainNumber(row('year'));
       if (!/^20\d\d$/.test(year)) throw new Error(`the year "${row('year')}" isn't a year like 2024.`);
 
-      const site = wholeNumber(row('rfnsaid'));
+      const site = plainNumber(row('rfnsaid'));
       const best = generations.find(({ bands }) => bands.some((band) => /^(y|yes|true|1)$/i.test(row(band))));
       return {
         source: 'accc',

@@ -3,7 +3,7 @@ import { CATEGORIES, CATEGORY_IDS } from '@/constants/categories';
 import { plainName } from '../names';
 import { campService, keyFrom, type Service } from '../place';
 import { dateColumn } from './dates';
-import { keyword, positionOf, skipFor, type Layout, type Row } from './layout';
+import { keyword, plainNumber, positionOf, skipFor, type Layout, type Row } from './layout';
 
 /** A category may be given by its id, its label in the app, its tag or an everyday word. */
 const SERVICES = new Map<string, Service>([
@@ -49,7 +49,7 @@ export const PLACE_LIST: Layout = {
       if (!categories) throw new Error('the category is missing.');
       return {
         source: 'list',
-        key: row('id') || keyFrom(plainName(row('name')), { lat, lon }),
+        key: plainNumber(row('id')) || keyFrom(plainName(row('name')), { lat, lon }),
         lat,
         lon,
         services: categories.map((word) => serviceOf(word, row)),

@@ -53,7 +53,7 @@ function findHeader(text: string): Header {
   if (header) return header;
 
   const found = ({ layout, missing }: Header): number => layout.required.length - missing.length;
-  const [closest] = guesses.sort((a, b) => found(b) - found(a));
+  const [closest] = guesses.sort((a, b) => found(b) - found(a) || a.missing.length - b.missing.length);
   if (!closest) throw new Error('it is empty.');
   const { layout, index, missing } = closest;
   const subject = found(closest) > 0 ? `the header in row ${index + 1} lacks` : 'no header row has';

@@ -41,6 +41,7 @@ function isoTime(timestamp: unknown): string | undefined {
   if (!timestamp) return undefined;
   const text = String(timestamp);
   if (/^\d{9,10}$/.test(text)) return toIso(Number(text) * SECOND);
+  if (/T.*[+-]\d\d:?\d\d$/.test(text)) return toIso(Date.parse(text));
   if (startsWithDay(text)) return text;
   throw new Error(`the timestamp "${text}" isn't an ISO date or a count of seconds.`);
 }

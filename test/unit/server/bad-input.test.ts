@@ -46,6 +46,8 @@ test.each([
   [/a\.csv: its quotation marks don't pair up.*line 3/, list(`"${good}`, '"Top, Bar",pub,-31,135')],
   [/a\.csv: it isn't UTF-8/, Buffer.from(list('Café,pub,-30,135'), 'latin1')],
   [/a\.csv: it is empty/, ''],
+  [/a\.json: it is empty/, ''],
+  [/a\.csv, row 2: the name is missing/, list(',pub,-30,135')],
   [/a\.pbf: .* Convert an extract with osmium/, ''],
 ])('refuses with %s, and leaves the last build alone', async (message, content) => {
   const file = `a.${/\.(\w+)/.exec(message.source)[1]}`;

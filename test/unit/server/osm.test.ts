@@ -151,7 +151,7 @@ describe('forms of file', () => {
       "osmium's area ids",
       'r7',
       'a.geojsonl',
-      JSON.stringify(feature({ '@timestamp': timestamp }, { id: 'a15' })),
+      JSON.stringify(feature({ '@timestamp': '2025-10-24T06:38:07+11:00' }, { id: 'a15' })),
     ],
   ])('%s gives the same record', async (_form, id, file, content) => {
     expect(await poisOf({ [file]: content })).toEqual([

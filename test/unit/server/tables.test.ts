@@ -63,6 +63,7 @@ describe('a list saved by a spreadsheet', () => {
     ['padded and quoted cells', clean.replace(/[^,\n]+/g, ' "$& "')],
     ['a repeated header', clean.replace(/(.*\n).*\n/, '$&$1')],
     ['labels for categories', clean.replace('camp_free', 'Free Camp').replace(',pub', ',PUB')],
+    ['formatted ids', clean.replace('\n1,', '\n1.0,').replace('\n2,', '\n002,')],
     ['other signs', clean.replace('-45.094', '45.094° S').replace('-30.5', '−30.5')],
     ['day-first dates', dated('1/05/24', '25/12/2023 0:00')],
     ['month-first dates', dated('5/1/2024', '12/25/2023')],
