@@ -8,8 +8,8 @@ import { roadhouse, type Site } from './site';
 
 const highway = pathVia(['Quorn', 'Hawker']);
 
-/** From where the simulator is parked to Hawker. */
-export const ROAD_AHEAD = highway.slice(Math.round(highway.length * 0.46));
+/** From where the simulator is parked to Hawker. From that spot, both towns clear the map's buttons. */
+export const ROAD_AHEAD = highway.slice(Math.round(highway.length * 0.39));
 
 const start = ROAD_AHEAD[0]!;
 
@@ -18,25 +18,25 @@ export const isInOpeningScene = (point: WorldPoint): boolean => gap(point, start
 
 /** Each is moved to the nearest road or track. */
 const PLACES: [eastKm: number, northKm: number, category: Category, subtype: string, name: string][] = [
-  [-9, 27, 'camp_free', 'camp_site', 'Wedgetail Gorge Bush Camp'],
-  [-13, 4, 'camp_free', 'camp_site', "Cameleer's Waterhole"],
-  [12, -12, 'camp_free', 'camp_site', 'Red Gum Bend Bush Camp'],
-  [-6, -20, 'camp_free', 'rest_area', 'Nine Mile Rest Area'],
-  [-7, 12, 'pub', 'pub', "The Fencer's Arms"],
-  [17, 6, 'pub', 'pub', 'Royal Hotel'],
-  [2, -22, 'pub', 'pub', 'Tin Kettle Tavern'],
-  [11, 17, 'fuel', 'unattended', 'Ochre Flat 24-Hour Diesel'],
-  [-9, -6, 'fuel', 'service_station', 'Quandong Fuel and Tyres'],
-  [12, -3, 'fuel', 'service_station', 'Gibber Plains Store'],
-  [2, 27, 'fuel', 'unattended', 'Mt Corella Fuel Stop'],
-  [-2, 21, 'historic', 'ruins', 'Bluebush Homestead Ruins'],
-  [9, 1, 'historic', 'building', "St Piran's Chapel"],
-  [-15, -10, 'brewery', 'brewery', 'Lazy Emu Aleworks'],
-  [-5, 1, 'camp_paid', 'camp_site', 'Mount Dunnart Station Stay'],
-  [19, 14, 'hotel', 'guest_house', "Shearers' Quarters"],
-  [-20, 26, 'tower', '4G', 'Mt Windlass Tower'],
-  [10, -21, 'tower', '4G', 'Ironstone Hill Repeater'],
-  [5, 13, 'tower', '5G', 'Ochre Flat Tower'],
+  [-8, 26, 'camp_free', 'camp_site', 'Wedgetail Gorge Bush Camp'],
+  [-10, 7, 'camp_free', 'camp_site', "Cameleer's Waterhole"],
+  [15, -9, 'camp_free', 'camp_site', 'Red Gum Bend Bush Camp'],
+  [-3, -17, 'camp_free', 'rest_area', 'Nine Mile Rest Area'],
+  [-4, 15, 'pub', 'pub', "The Fencer's Arms"],
+  [20, 9, 'pub', 'pub', 'Royal Hotel'],
+  [5, -19, 'pub', 'pub', 'Tin Kettle Tavern'],
+  [14, 20, 'fuel', 'unattended', 'Ochre Flat 24-Hour Diesel'],
+  [-14, -6, 'fuel', 'service_station', 'Quandong Fuel and Tyres'],
+  [15, 0, 'fuel', 'service_station', 'Gibber Plains Store'],
+  [5, 30, 'fuel', 'unattended', 'Mt Corella Fuel Stop'],
+  [1, 24, 'historic', 'ruins', 'Bluebush Homestead Ruins'],
+  [12, 4, 'historic', 'building', "St Piran's Chapel"],
+  [3, -11, 'brewery', 'brewery', 'Lazy Emu Aleworks'],
+  [-2, 4, 'camp_paid', 'camp_site', 'Mount Dunnart Station Stay'],
+  [22, 17, 'hotel', 'guest_house', "Shearers' Quarters"],
+  [-17, 29, 'tower', '4G', 'Mt Windlass Tower'],
+  [13, -18, 'tower', '4G', 'Ironstone Hill Repeater'],
+  [8, 16, 'tower', '5G', 'Ochre Flat Tower'],
 ];
 
 const closest = (points: WorldPoint[], miss: (point: WorldPoint) => number): WorldPoint =>
