@@ -18,13 +18,13 @@ export const isInOpeningScene = (point: WorldPoint): boolean => gap(point, start
 
 /** Each is moved to the nearest road or track. */
 const PLACES: [eastKm: number, northKm: number, category: Category, subtype: string, name: string][] = [
-  [-8, 26, 'camp_free', 'camp_site', 'Wedgetail Gorge Bush Camp'],
+  [-5, 32, 'camp_free', 'camp_site', 'Wedgetail Gorge Bush Camp'],
   [-10, 7, 'camp_free', 'camp_site', "Cameleer's Waterhole"],
   [15, -9, 'camp_free', 'camp_site', 'Red Gum Bend Bush Camp'],
   [-3, -17, 'camp_free', 'rest_area', 'Nine Mile Rest Area'],
   [-4, 15, 'pub', 'pub', "The Fencer's Arms"],
   [20, 9, 'pub', 'pub', 'Royal Hotel'],
-  [5, -19, 'pub', 'pub', 'Tin Kettle Tavern'],
+  [7, -23, 'pub', 'pub', 'Tin Kettle Tavern'],
   [14, 20, 'fuel', 'unattended', 'Ochre Flat 24-Hour Diesel'],
   [-14, -6, 'fuel', 'service_station', 'Quandong Fuel and Tyres'],
   [15, 0, 'fuel', 'service_station', 'Gibber Plains Store'],
@@ -33,7 +33,7 @@ const PLACES: [eastKm: number, northKm: number, category: Category, subtype: str
   [12, 4, 'historic', 'building', "St Piran's Chapel"],
   [3, -11, 'brewery', 'brewery', 'Lazy Emu Aleworks'],
   [-2, 4, 'camp_paid', 'camp_site', 'Mount Dunnart Station Stay'],
-  [22, 17, 'hotel', 'guest_house', "Shearers' Quarters"],
+  [-20, 12, 'hotel', 'guest_house', "Shearers' Quarters"],
   [-17, 29, 'tower', '4G', 'Mt Windlass Tower'],
   [13, -18, 'tower', '4G', 'Ironstone Hill Repeater'],
   [8, 16, 'tower', '5G', 'Ochre Flat Tower'],
