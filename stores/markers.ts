@@ -30,6 +30,7 @@ export interface MarkersStore extends StoreApi<MarkersState> {
 
 export function createMarkersStore({ services, map, notices, points, settings }: Core): MarkersStore {
   const store = createStore<MarkersState>(() => ({ markers: [] }));
+  let found: readonly MapMarker[] = [];
 
   function currentFilter(): MarkerFilter {
     const { categories, distanceFilterKm: km } = settings.getState();
@@ -42,8 +43,14 @@ export function createMarkersStore({ services, map, notices, points, settings }:
     const selected = selection?.kind === 'place' ? [placeMarker(selection.place, true)] : [];
     const added = Object.values(overlays).flatMap((overlay) => overlay.markers ?? []);
     const own = mergeMarkers(selected, thinMarkers(added, view));
-    const found = await points.queries.markers(view, currentFilter(), MAX_MARKERS - own.length);
-    store.setState({ markers: keepUnchanged(store.getState().markers, mergeMarkers(own, found)) });
+    const show = (): void => {
+      const markers = keepUnchanged(store.getState().markers, mergeMarkers(own, found).slice(0, MAX_MARKERS));
+      store.setState({ markers });
+    };
+    // The selection shows at once, without waiting for the database.
+    show();
+    found = await points.queries.markers(view, currentFilter(), MAX_MARKERS - own.length);
+    show();
   }
 
   const refresh = coalesce(() => redraw().catch(notices.failed('Couldn’t draw the markers')));

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NEAREST_GROUPS, type NearestGroup } from '@/constants/categories';
 import { coalesce } from '@/lib/async/coalesce';
 import { onResume } from '@/lib/device/device';
+import { distanceM, type Position } from '@/lib/geo/sphere';
 import type { NearbyPoi } from '@/lib/points/place';
 import { stopAll, type Stop } from '@/lib/time/clock';
 
@@ -12,8 +13,18 @@ import { watch } from './watch';
 /** The nearest, and the next two. */
 const LISTED = 3;
 
+/** Further than one fix moves a traveller. */
+const OUTDATED_M = 2000;
+
+const GROUPS = Object.keys(NEAREST_GROUPS) as NearestGroup[];
+
 export const NONE_NEAR = 'None within 500 km';
 export const NO_DATA_YET = 'No point data yet';
+
+interface Question {
+  origin: Position;
+  revision: number;
+}
 
 /** A group is missing until it has been looked up. */
 type NearestState = Partial<Record<NearestGroup, readonly NearbyPoi[]>>;
@@ -26,33 +37,49 @@ export interface NearestStore extends StoreApi<NearestState> {
 
 export function createNearestStore({ services, map, notices, points }: Core): NearestStore {
   const store = createStore<NearestState>(() => ({}));
+  const question = (): Question => ({ origin: map.getState().origin, revision: points.getState().revision });
+  let answered = question();
 
-  async function lookUp(group: NearestGroup): Promise<NearbyPoi[]> {
-    const found = await points.queries.nearest(map.getState().origin, NEAREST_GROUPS[group], LISTED);
-    store.setState({ [group]: found });
-    return found;
-  }
-
-  const failed = notices.failed('Couldn’t look up the nearest places');
+  const isOutdated = ({ origin, revision }: Question): boolean =>
+    revision !== question().revision || distanceM(origin, question().origin) > OUTDATED_M;
 
   const refresh = coalesce(async () => {
     if (!services.visibility.isVisible()) return;
-    await Promise.all((Object.keys(NEAREST_GROUPS) as NearestGroup[]).map(lookUp)).catch(failed);
+    const asked = question();
+    const answers: NearestState = {};
+    try {
+      for (const group of GROUPS)
+        answers[group] = await points.queries.nearest(asked.origin, NEAREST_GROUPS[group], LISTED);
+    } catch (error) {
+      notices.failed('Couldn’t look up the nearest places')(error);
+    }
+    if (isOutdated(asked)) return;
+    answered = asked;
+    store.setState(answers, true);
   });
+  let refreshing = Promise.resolve();
+
+  /** After a jump or a data update, no answer is better than the old one while the new one is looked up. */
+  function update(): void {
+    if (isOutdated(answered)) store.setState(store.getInitialState(), true);
+    refreshing = refresh();
+  }
 
   return {
     ...store,
-    show: (group) =>
-      lookUp(group).then(([place]) => {
-        if (place) map.showPlace(place, group);
-        else notices.toast(points.getState().dataset ? NONE_NEAR : NO_DATA_YET);
-      }, failed),
+    async show(group) {
+      if (!store.getState()[group]) update();
+      await refreshing;
+      const found = store.getState()[group];
+      if (found?.[0]) map.showPlace(found[0], group);
+      else if (found) notices.toast(points.getState().dataset ? NONE_NEAR : NO_DATA_YET);
+    },
     start() {
-      void refresh();
+      update();
       return stopAll([
-        watch(map, ({ origin }) => [origin.lat, origin.lon], refresh),
-        watch(points, ({ revision }) => revision, refresh),
-        onResume(services.visibility, refresh),
+        watch(map, ({ origin }) => [origin.lat, origin.lon], update),
+        watch(points, ({ revision }) => revision, update),
+        onResume(services.visibility, update),
       ]);
     },
   };

@@ -81,7 +81,7 @@ export function NearestButton({ group }: { group: NearestGroup }): ReactElement 
         {sighting ? (
           <Reading sighting={sighting} />
         ) : (
-          <Text variant="caption" centred capped>
+          <Text variant="caption" centred capped style={styles.absence}>
             {absence}
           </Text>
         )}
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
   distance: { flexDirection: 'row', alignItems: 'baseline' },
   figure: { lineHeight: 32 },
   side: { marginTop: -3, textTransform: 'uppercase' },
+  absence: { alignSelf: 'center', maxWidth: 88 },
   direction: { alignItems: 'center' },
 });

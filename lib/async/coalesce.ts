@@ -1,25 +1,16 @@
+import { createQueue } from './queue';
+
 /**
- * Wraps work that reads the newest state. Calls made while it runs add up to one more run afterwards, so runs
- * never overlap or pile up, and a slow answer never follows a newer one. The work handles its own errors.
+ * Wraps work that reads the newest state. Calls made while it runs, or made together, add up to one more run, so
+ * runs never overlap or pile up, and a slow answer never follows a newer one. A call resolves when its run ends.
  */
 export function coalesce(work: () => Promise<void>): () => Promise<void> {
-  let running: Promise<void> | null = null;
-  let wanted = false;
+  const enqueue = createQueue();
+  let waiting: Promise<void> | null = null;
 
-  async function drain(): Promise<void> {
-    try {
-      while (wanted) {
-        wanted = false;
-        await work();
-      }
-    } finally {
-      running = null;
-    }
-  }
-
-  return () => {
-    wanted = true;
-    // Starting on the next microtask lets several changes made together share one run.
-    return (running ??= Promise.resolve().then(drain));
-  };
+  return () =>
+    (waiting ??= enqueue(() => {
+      waiting = null;
+      return work();
+    }));
 }

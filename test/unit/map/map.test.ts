@@ -88,3 +88,13 @@ test('there are fewer than 200 markers, however many points and overlays are in 
   expect(markers.getState().markers.length).toBeGreaterThan(80);
   expect(markers.getState().markers.length).toBeLessThan(200);
 });
+
+test('after a jump, Nearest shows no answer from the place left behind', async () => {
+  const { nearest, phone } = await withMap(FUEL);
+  await phone.fix(-30, 135);
+  const shown = [];
+  nearest.subscribe(({ fuel }) => shown.push(fuel?.[0].name));
+  await phone.clock.advance(1000);
+  await phone.fix(-32.1, 135);
+  expect(shown).toEqual([undefined, 'Far']);
+});
