@@ -9,7 +9,7 @@ import { readPath } from './table';
 import type { TrackPoint } from './track';
 
 /** A stored track is read a page at a time, so that taps and fixes get their turn in between. */
-const PAGE_POINTS = 2000;
+const PAGE_POINTS = 1000;
 
 /** How far beyond each edge of the view detail is drawn, in screen points, so that a short pan redraws nothing. */
 const MARGIN = 768;
