@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';
 import { COLOR, SPACE } from '@/constants/tokens';
-import { compassWord } from '@/lib/format/distance';
+import { compassLetters } from '@/lib/format/distance';
 import { CONDITIONS, type Conditions, type CurrentWeather } from '@/lib/weather/source';
 
 const ICONS: Record<Conditions, IconName> = {
@@ -33,7 +33,7 @@ export function CurrentCard({ title, current }: { title: string; current: Curren
         </View>
       </View>
       <Text variant="smallStrong" color={COLOR.muted}>
-        {windKmh === 0 ? 'No wind' : `Wind ${windKmh} km/h from the ${compassWord(current.windFromDeg)}`}
+        {windKmh === 0 ? 'No wind' : `Wind ${compassLetters(current.windFromDeg)} ${windKmh} km/h`}
       </Text>
     </Card>
   );

@@ -6,7 +6,7 @@ test('check 9: offline, fetched weather is shown with its age', async ({ page, a
   const request = page.waitForRequest(/\/weather\?/);
   await app.openTab('Weather');
   expect(new URL((await request).url()).search).toBe('?lat=-30.13&lon=135.45');
-  await expect(page.getByTestId('weather-current')).toContainText(/Now.*31°CPartly cloudyWind 18 km\/h/);
+  await expect(page.getByTestId('weather-current')).toContainText(/Now.*31°CPartly cloudyWind NW 18 km\/h/);
   await expect(page.getByTestId('weather-day').nth(3)).toContainText('23°33°80%14 mm');
 
   await simulator.network('none');
