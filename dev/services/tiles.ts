@@ -39,7 +39,8 @@ export async function tileRoutes(app: FastifyInstance): Promise<void> {
       paintTile(tile, STYLES[style]);
       return tile.context;
     });
-    return STYLES[style].format === 'png' ? encodePng(canvas) : canvas.encode('jpeg', JPEG_QUALITY);
+    // The asynchronous `canvas.encode` segfaults under a burst of requests (@napi-rs/canvas 0.1.100).
+    return STYLES[style].format === 'png' ? encodePng(canvas) : canvas.encodeSync('jpeg', JPEG_QUALITY);
   }
 
   app.get('/tiles/:style/:zoom/:x/:y', async (request, reply) => {
