@@ -10,10 +10,16 @@ import { matchAcrossSources, REACH_M } from './same-place';
 /** A record this close to one that has gone is that place under a new name. */
 const UNMOVED_M = 2;
 
-/** The ids that each place's sources give it. One that several places share is told apart by position. */
-function ownIds(places: Merged[]): (place: Merged) => string[] {
+/** Captures the source id of an id that `createIdLookup` extended with a hash. */
+const DISAMBIGUATED_ID = /^(.+)-[\da-f]{12}$/;
+
+/**
+ * Returns a function from a place to the ids of its members. A source id that several places share gets a hash suffix.
+ * So does one that was shared in `previous`, or the remaining place would take the id of a removed one.
+ */
+function createIdLookup(places: Merged[], previous: Poi[]): (place: Merged) => string[] {
   const owners = new Map<string, Merged>();
-  const shared = new Set<string>();
+  const shared = new Set(previous.flatMap(({ id }) => DISAMBIGUATED_ID.exec(id)?.[1] ?? []));
   for (const place of places) {
     for (const { id } of place.members) {
       if ((owners.get(id) ?? place) !== place) shared.add(id);
@@ -31,7 +37,7 @@ function ownIds(places: Merged[]): (place: Merged) => string[] {
  * takes it over, when its point is redrawn as an outline, and when its address or name is corrected.
  */
 export function assignIds(places: Merged[], previous: Poi[]): Map<Merged, string> {
-  const idsOf = ownIds(places);
+  const idsOf = createIdLookup(places, previous);
   const unclaimed = new Map(previous.map((poi) => [poi.id, poi]));
   const ids = new Map<Merged, string>();
   const newcomers = new Set<Merged>();

@@ -47,6 +47,23 @@ test('an id stays with its place when a namesake appears, and never passes to a 
   expect((await build(listed(`Commercial,pub,${at(20)}`))).pois[0].id).not.toBe(id);
 });
 
+test.each(['first.csv', 'second.csv'])(
+  'of two lists that use the same id, the record of %s keeps its id when the other list is removed',
+  async (remainingFile) => {
+    const { build } = workshop();
+    const files = {
+      'first.csv': `id,name,category,lat,lon\n1,first.csv,pub,${at(0)}`,
+      'second.csv': `id,name,category,lat,lon\n1,second.csv,pub,${at(500_000)}`,
+    };
+    await build({ 'first.csv': files['first.csv'] });
+    const expected = (await build(files)).pois.find(({ name }) => name === remainingFile);
+
+    const { pois } = await build({ [remainingFile]: files[remainingFile] });
+
+    expect(pois).toEqual([expected]);
+  },
+);
+
 test('the version and an undated row keep still until the content changes', async () => {
   const { build } = workshop();
   async function buildOn(day, ...rows) {
