@@ -52,7 +52,7 @@ function labelOf({ category, subtype }: Service, operator: string | undefined): 
 /** One record for each service of a place, or the reason why it gives none. */
 export function candidatesOf(place: Place, file: string, row: string): Candidate[] | SkipReason {
   const brand = tidy(place.brand);
-  const given = tidy(place.name) ?? brand;
+  const given = withoutContacts(tidy(place.name)) ?? brand;
   const skip = place.skip ?? skipByName(given ?? '');
   if (skip) return skip;
   const naming = !given ? 'label' : given.toLowerCase() === brand?.toLowerCase() ? 'brand' : 'own';

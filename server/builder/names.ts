@@ -8,8 +8,16 @@ const MARKED_CLOSED =
 const MARKED_PRIVATE = /\(private\)|\s[-–]\sprivate$|\bwet mess\b/i;
 
 const EMAIL = /[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
-/** Allows no hyphen or colon, so that hours written "0800-1700" are safe. */
-const PHONE = /(?<![\d:-])(?:\+6[14] ?|\(?0|1[38]00 ?)(?:\d\)? ?){5,10}\d(?![\d:-])/g;
+/** As in "+61 (0)8", "(08)", "0412" and "1800". The lookahead excludes a time range such as "0800 1700". */
+const PHONE_PREFIX = /\+6[14][ -]?(?:\(0\) ?)?\d{1,3}|\(0\d{1,3}\)|(?!\d{4}[ -]\d{4}\b)(?:0\d{1,3}|1[38]00)/;
+/** As in " 5550 1234", "-555-012" and " 55 50 12". */
+const SUBSCRIBER_NUMBER = /(?:[ -]?\d{3,4}){2}|(?: \d\d){3}/;
+/** An Australian number without its area code. Its first digit is too high for a time or a year. */
+const LOCAL_NUMBER = /[3-9]\d{3}[ -]\d{4}/;
+const PHONE = new RegExp(
+  `(?<!\\d[:-]?)(?:(?:${PHONE_PREFIX.source})(?:${SUBSCRIBER_NUMBER.source})|${LOCAL_NUMBER.source})(?![:-]?\\d)`,
+  'g',
+);
 
 /** One line of text, or undefined for none. */
 export function tidy(text: string | undefined): string | undefined {
@@ -33,6 +41,6 @@ export function skipByName(name: string): SkipReason | undefined {
   return MARKED_PRIVATE.test(name) ? 'private' : undefined;
 }
 
-export function withoutContacts(notes: string | undefined): string | undefined {
-  return notes?.replace(EMAIL, '…').replace(PHONE, '…');
+export function withoutContacts(text: string | undefined): string | undefined {
+  return text?.replace(EMAIL, '…').replace(PHONE, '…');
 }
