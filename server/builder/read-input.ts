@@ -6,7 +6,7 @@ import { readFeatureCollection, readFeatureSequence } from './osm/geojson';
 import { readOverpass } from './osm/overpass';
 import type { TakeRow } from './place';
 
-/** Just under the longest text that Node can hold. A GeoJSON sequence is streamed, and has no limit. */
+/** Just under the longest text that Node can hold. A GeoJSON sequence is streamed, so only its lines have a limit. */
 const MAX_INPUT_BYTES = 500 * MEBIBYTE;
 
 async function readDocument(path: string, take: TakeRow): Promise<void> {

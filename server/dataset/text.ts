@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 
 import { errorMessage } from '@/lib/async/error-message';
 
@@ -12,44 +12,62 @@ const READ_FAULTS: Record<string, string> = {
   ERR_ENCODING_INVALID_ENCODED_DATA: 'it isn\'t UTF-8 text. Save it with the UTF-8 encoding ("CSV UTF-8").',
 };
 
-/** The file's text, piece by piece, less any byte-order mark. */
-async function* readPieces(path: string): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+function createReadError(cause: unknown): Error {
+  const { code = '' } = cause as NodeJS.ErrnoException;
+  return new Error(READ_FAULTS[code] ?? errorMessage(cause), { cause });
+}
+
+/** The decoder drops a byte-order mark and throws on invalid UTF-8. */
+const createDecoder = (): TextDecoder => new TextDecoder('utf-8', { fatal: true });
+
+export function checkSize(bytes: number, maxBytes: number): void {
+  if (bytes > maxBytes) throw new Error(`it is larger than the limit of ${maxBytes / MEBIBYTE} MiB.`);
+}
+
+export async function readText(path: string, maxBytes: number): Promise<string> {
+  try {
+    checkSize((await stat(path)).size, maxBytes);
+    return createDecoder().decode(await readFile(path));
+  } catch (cause) {
+    throw createReadError(cause);
+  }
+}
+
+async function* readChunks(path: string): AsyncGenerator<string> {
+  const decoder = createDecoder();
   try {
     for await (const bytes of createReadStream(path, { highWaterMark: MEBIBYTE })) {
       yield decoder.decode(bytes, { stream: true });
     }
     yield decoder.decode();
   } catch (cause) {
-    throw new Error(READ_FAULTS[(cause as NodeJS.ErrnoException).code ?? ''] ?? errorMessage(cause), {
-      cause,
-    });
+    throw createReadError(cause);
   }
 }
 
-export async function readText(path: string, maxBytes: number): Promise<string> {
-  let text = '';
-  for await (const piece of readPieces(path)) {
-    if (text === '') checkSize((await stat(path)).size, maxBytes);
-    text += piece;
+/**
+ * Streams `path` and calls `onLine` for each line. Throws once a line exceeds `maxLineLength` characters.
+ * `node:readline` has no such limit, and newer versions also split at a U+2028 inside a name.
+ */
+export async function forEachLine(
+  path: string,
+  maxLineLength: number,
+  onLine: (line: string, lineNumber: number) => void,
+): Promise<void> {
+  let line = '';
+  let lineNumber = 1;
+  for await (const chunk of readChunks(path)) {
+    const [continuation, ...nextLines] = chunk.split('\n');
+    line += continuation;
+    if (line.length > maxLineLength) {
+      throw new Error(`line ${lineNumber} is longer than the limit of ${maxLineLength / MEBIBYTE} MiB.`);
+    }
+    for (const nextLine of nextLines) {
+      onLine(line, lineNumber++);
+      line = nextLine;
+    }
   }
-  return text;
-}
-
-export function checkSize(bytes: number, maxBytes: number): void {
-  if (bytes > maxBytes) throw new Error(`it is larger than the limit of ${maxBytes / MEBIBYTE} MiB.`);
-}
-
-/** Holds one piece of the file at a time. Unlike `readline`, it never breaks at a U+2028 inside a name. */
-export async function forEachLine(path: string, take: (line: string, number: number) => void): Promise<void> {
-  let rest = '';
-  let number = 0;
-  for await (const piece of readPieces(path)) {
-    const lines = (rest + piece).split('\n');
-    rest = lines.pop() ?? '';
-    for (const line of lines) take(line, ++number);
-  }
-  take(rest, ++number);
+  onLine(line, lineNumber);
 }
 
 export function parseJson(text: string): unknown {

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
+import { errorMessage } from '@/lib/async/error-message';
 import type { Position } from '@/lib/geo/sphere';
 
-import { forEachLine, parseJson } from '../../dataset/text';
+import { forEachLine, MEBIBYTE, parseJson } from '../../dataset/text';
 import type { Place, TakeRow } from '../place';
 import { osmPlace, shaped } from './object';
+
+const MAX_LINE_LENGTH = 100 * MEBIBYTE;
 
 const geometrySchema = z
   .object({ coordinates: z.array(z.unknown()).optional(), geometries: z.array(z.unknown()).optional() })
@@ -56,10 +59,19 @@ export function readFeatureCollection(document: unknown, take: TakeRow): void {
   features.forEach((feature, index) => take(`feature ${index + 1}`, () => featurePlace(feature, timestamp)));
 }
 
+function parseLine(json: string): unknown {
+  try {
+    return parseJson(json);
+  } catch (cause) {
+    const requirement = 'A GeoJSON sequence needs one whole feature on each line, ended by LF or CRLF.';
+    throw new Error(`${errorMessage(cause)} ${requirement}`, { cause });
+  }
+}
+
 /** One feature a line, with or without the record separator of RFC 8142. */
 export function readFeatureSequence(path: string, take: TakeRow): Promise<void> {
-  return forEachLine(path, (line, number) => {
+  return forEachLine(path, MAX_LINE_LENGTH, (line, lineNumber) => {
     const json = line.replace('\x1e', '').trim();
-    if (json) take(`line ${number}`, () => featurePlace(parseJson(json)));
+    if (json) take(`line ${lineNumber}`, () => featurePlace(parseLine(json)));
   });
 }

@@ -1,6 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, truncateSync } from 'node:fs';
 
 import { buildDataset } from '@/server/builder/build-dataset';
+import { MEBIBYTE } from '@/server/dataset/text';
 
 import { list, node, overpass, workshop } from './inputs';
 
@@ -20,6 +21,7 @@ test.each([
   [/a\.geojson, feature 1: .* aren't a pair of numbers/, collection(point(135, null))],
   [/a\.geojsonseq, line 2: it is cut short/, `${JSON.stringify(point(135, -30))}\n{"type":"Fea`],
   [/a\.json: it is cut short or isn't valid JSON at line 2/, '{"elements":[\n{"id" 1}]}'],
+  [/a\.geojsonseq, line 1: .* one whole feature on each line/, JSON.stringify(point(135, -30), null, 2)],
   [/a\.json: it is neither Overpass JSON nor GeoJSON/, 'null'],
   [/a\.json: Overpass didn't finish.*timed out/, '{"elements":[],"remark":"runtime error: Query timed out"}'],
   [
@@ -63,4 +65,16 @@ test('an input given as the output by mistake is not overwritten', async () => {
   const [path] = workshop().write({ 'places.csv': list(good) });
   await expect(buildDataset([path], path)).rejects.toThrow(/Won't replace .*places\.csv/);
   expect(readFileSync(path, 'utf8')).toBe(list(good));
+});
+
+test.each([
+  ['a.csv', 'it is larger than the limit of 500 MiB'],
+  ['a.json', 'it is larger than the limit of 500 MiB'],
+  ['a.geojsonseq', 'line 1 is longer than the limit of 100 MiB'],
+])('%s with 501 MiB on one line is refused because %s', async (fileName, expectedMessage) => {
+  const { out, write } = workshop();
+  const [path] = write({ [fileName]: '' });
+  truncateSync(path, 501 * MEBIBYTE);
+
+  await expect(buildDataset([path], out)).rejects.toThrow(expectedMessage);
 });
