@@ -4,22 +4,32 @@ import { parse } from 'date-fns/parse';
 import type { Row } from './layout';
 
 const TIME_OF_DAY = /[T ,]+\d{1,2}:\d\d.*$/;
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/i;
+/** The en-AU and en-NZ locales abbreviate September as "Sept", which date-fns does not parse. */
+const SEPTEMBER_ABBREVIATION = /\bsept\b/i;
 const TWO_NUMBERS_AND_YEAR = /^(\d\d?) (\d\d?) \d+$/;
 
 /** Two-digit years come first, because `yyyy` would take "24" as the year 24. */
 const withYears = (start: string): string[] => [`${start} yy`, `${start} yyyy`];
 const UNMISTAKABLE = ['yyyy M d', 'yyyyMMdd', ...['do MMMM', 'MMMM do'].flatMap(withYears)];
 
-const partsOf = (text: string): string => text.replace(TIME_OF_DAY, '').replace(/[-/.,\s]+/g, ' ');
+/** Reduces `text` to its day, month and year, in their given order and separated by spaces. */
+function normalizeDate(text: string): string {
+  return text
+    .replace(WEEKDAY, '')
+    .replace(TIME_OF_DAY, '')
+    .replace(SEPTEMBER_ABBREVIATION, 'Sep')
+    .replace(/[-/.,\s]+/g, ' ');
+}
 
 function leadingNumbers(text: string): [number, number] | undefined {
-  const match = TWO_NUMBERS_AND_YEAR.exec(partsOf(text));
+  const match = TWO_NUMBERS_AND_YEAR.exec(normalizeDate(text));
   return match ? [Number(match[1]), Number(match[2])] : undefined;
 }
 
 function readDay(text: string, order: 'd M' | 'M d'): string | undefined {
   for (const pattern of leadingNumbers(text) ? withYears(order) : UNMISTAKABLE) {
-    const date = parse(partsOf(text), pattern, new Date());
+    const date = parse(normalizeDate(text), pattern, new Date());
     if (date.getFullYear() > 1900 && date.getFullYear() < 2200) return format(date, 'yyyy-MM-dd');
   }
   return undefined;

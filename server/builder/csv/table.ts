@@ -14,7 +14,15 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_ROWS = 30;
 
 /** Blank rows are kept, so that rows are numbered as a spreadsheet shows them. */
-const PARSING: Options = { relax_column_count: true, record_delimiter: ['\r\n', '\n', '\r'] };
+const PARSING: Options = {
+  relax_column_count: true,
+  relax_quotes: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
+
+/** With `relax_quotes`, an unclosed quote stays at the start of its cell, which then takes in the following rows. */
+const UNCLOSED_QUOTE = /^"[^"]*[\r\n]/;
+const QUOTING_ADVICE = 'Put quotes around the whole value, and double each quote inside it.';
 
 interface Header {
   layout: Layout;
@@ -39,7 +47,7 @@ function columnsOf(headings: string[], layout: Layout): Map<string, number> {
 function findHeader(text: string): Header {
   const head = text.slice(0, 64 * 1024);
   const guesses = DELIMITERS.flatMap((delimiter) =>
-    parse(head, { ...PARSING, delimiter, to: HEADER_ROWS, relax_quotes: true, skip_records_with_error: true })
+    parse(head, { ...PARSING, delimiter, to: HEADER_ROWS, skip_records_with_error: true })
       .map((cells) => cells.map(keyword))
       .flatMap((headings, index) =>
         LAYOUTS.map((layout): Header => {
@@ -62,14 +70,18 @@ function findHeader(text: string): Header {
 
 function parseRecords(text: string, delimiter: string): string[][] {
   try {
-    // Quotes are strict here, since a stray one could otherwise swallow the rows after it.
     return parse(text, { ...PARSING, delimiter, trim: true });
   } catch (cause) {
-    throw new Error(`its quotation marks don't pair up (${errorMessage(cause)}).`, { cause });
+    throw new Error(`a quote is unclosed or misplaced (${errorMessage(cause)}). ${QUOTING_ADVICE}`, {
+      cause,
+    });
   }
 }
 
 function checkCells(cells: string[], { headings, delimiter }: Header): void {
+  if (cells.some((cell) => UNCLOSED_QUOTE.test(cell))) {
+    throw new Error(`a quote is unclosed. ${QUOTING_ADVICE}`);
+  }
   if (cells.slice(headings.length).some(Boolean)) {
     throw new Error(
       `it has more cells than the header. Put quotes around any value that holds "${delimiter}".`,
@@ -77,17 +89,34 @@ function checkCells(cells: string[], { headings, delimiter }: Header): void {
   }
 }
 
+/** Returns a function that reads the cell under a heading. A duplicate heading is an error only if it is read. */
+function createCellReader({
+  headings,
+  columns,
+  index,
+}: Header): (cells: string[], heading: string) => string {
+  const isDuplicate = headings.map((heading) => headings.indexOf(heading) !== headings.lastIndexOf(heading));
+
+  return (cells, heading) => {
+    const column = columns.get(heading);
+    if (column === undefined) return '';
+    if (isDuplicate[column]) {
+      throw new Error(`the header in row ${index + 1} has two columns named "${headings[column]}".`);
+    }
+    return cells[column]?.trim() ?? '';
+  };
+}
+
 export function readTable(text: string, take: TakeRow): void {
   const header = findHeader(text);
-  const { layout, headings, columns } = header;
-  const twice = headings.find((heading, column) => heading && headings.indexOf(heading) !== column);
-  if (twice) throw new Error(`the header in row ${header.index + 1} has two columns named "${twice}".`);
+  const { layout, headings } = header;
+  const readCell = createCellReader(header);
 
   const isHeader = (cells: string[]): boolean =>
     headings.every((heading, at) => keyword(cells[at] ?? '') === heading);
   const lines = parseRecords(text, header.delimiter).flatMap((cells, index) => {
     if (index <= header.index || !cells.some((cell) => cell.trim()) || isHeader(cells)) return [];
-    const row: Row = (heading) => cells[columns.get(heading) ?? cells.length]?.trim() ?? '';
+    const row: Row = (heading) => readCell(cells, heading);
     return { number: index + 1, cells, row };
   });
 

@@ -40,6 +40,16 @@ test('one row of a list can give several services', async () => {
   ]);
 });
 
+test('quotes inside an unquoted cell are part of its value', async () => {
+  const pois = await poisOf({ 'a.csv': list(`The "Pink" Roadhouse,fuel,${at(0)}`) });
+  expect(pois).toMatchObject([{ name: 'The "Pink" Roadhouse' }]);
+});
+
+test('the month abbreviation "Sept" is parsed', async () => {
+  const pois = await poisOf({ 'a.csv': `name,category,lat,lon,date\nMulga,pub,${at(0)},3-Sept-24` });
+  expect(pois).toMatchObject([{ sourceUpdated: '2024-09-03' }]);
+});
+
 describe('a list saved by a spreadsheet', () => {
   const clean = [
     'id,name,category,lat,lon,opening_notes,review_ref,source_updated',
@@ -67,6 +77,8 @@ describe('a list saved by a spreadsheet', () => {
     ['other signs', clean.replace('-45.094', '45.094° S').replace('-30.5', '−30.5')],
     ['day-first dates', dated('1/05/24', '25/12/2023 0:00')],
     ['month-first dates', dated('5/1/2024', '12/25/2023')],
+    ['weekdays', dated('"Wednesday, 1 May 2024"', 'Mon 25/12/2023')],
+    ['two unused columns with one heading', clean.replace('source_updated', '$&,Notes,notes')],
     ['named months', dated('1-May-24', '"December 25th, 2023"')],
   ])('with %s gives the same records', async (_change, text) => {
     expect(await poisOf({ 'a.csv': text })).toEqual([
