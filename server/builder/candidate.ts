@@ -1,4 +1,5 @@
 import { CATEGORIES, OPERATORS, type Category } from '@/constants/categories';
+import type { Position } from '@/lib/geo/sphere';
 import { findOperator } from '@/lib/points/badge';
 import type { Poi } from '@/lib/points/record';
 
@@ -34,7 +35,7 @@ export function groupOf({ category, operator }: Service): string {
   return SHARED_GROUPS[category] ?? category;
 }
 
-function networkName(spelling: string | undefined, { lat, lon }: Place): string | undefined {
+export function getNetworkName(spelling: string | undefined, { lat, lon }: Position): string | undefined {
   const network = findOperator(spelling ?? '');
   // Vodafone's New Zealand network became One NZ, but many masts still carry the old name.
   if (network === 'vodafone' && Math.abs(lon) > 165 && lat < -33) return OPERATORS.one_nz.name;
@@ -59,7 +60,7 @@ export function candidatesOf(place: Place, file: string, row: string): Candidate
 
   const candidates = place.services.flatMap((service) => {
     const { category } = service;
-    const operator = category === 'tower' ? networkName(service.operator, place) : undefined;
+    const operator = category === 'tower' ? getNetworkName(service.operator, place) : undefined;
     const name = given ?? labelOf(service, operator);
     // Whoever keeps a list can mend it, while the map will always have unnamed places.
     if (!name && place.source === 'list') throw new Error('the name is missing.');

@@ -50,7 +50,8 @@ function combine(best: Candidate, other: Candidate): Candidate {
     record.name = other.name;
     record.naming = other.naming;
   }
-  if (hasUnknownFee(best) && !hasUnknownFee(other)) {
+  const isBrewpub = best.category === 'pub' && other.category === 'brewery' && best.source === other.source;
+  if (isBrewpub || (hasUnknownFee(best) && !hasUnknownFee(other))) {
     Object.assign(record, { category: other.category, tag: other.tag, subtype: other.subtype });
   }
   return record;

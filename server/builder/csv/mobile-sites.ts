@@ -1,3 +1,4 @@
+import { getNetworkName } from '../candidate';
 import { hashOf } from '../place';
 import { plainNumber, positionOf, type Layout } from './layout';
 
@@ -29,7 +30,7 @@ export const MOBILE_SITES: Layout = {
         lat,
         lon,
         services: [{ category: 'tower', subtype: best?.name, operator }],
-        name: site && `${operator} site ${site}`,
+        name: site && `${getNetworkName(operator, { lat, lon })} site ${site}`,
         // The report gives each network as it stood on 31 January.
         date: `${year}-01-31`,
       };

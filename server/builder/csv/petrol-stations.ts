@@ -3,6 +3,7 @@ import { dateColumn } from './dates';
 import { keyword, positionOf, skipFor, type Layout } from './layout';
 
 const NO_BRAND = /^(independent|miscellaneous)/i;
+const PLACEHOLDER_NAME = /^unknown$/i;
 
 /** Geoscience Australia's Petrol Stations. */
 export const PETROL_STATIONS: Layout = {
@@ -21,7 +22,7 @@ export const PETROL_STATIONS: Layout = {
         lon,
         services: [{ category: 'fuel' }],
         skip: skipFor(row('operationalstatus')),
-        name: row('stationname'),
+        name: PLACEHOLDER_NAME.test(row('stationname')) ? undefined : row('stationname'),
         brand: NO_BRAND.test(row('stationowner')) ? undefined : row('stationowner'),
         // The newest date stands for the edition.
         date: dates.of(row) ?? dates.newest,

@@ -32,6 +32,20 @@ test('petrol stations have day-first dates, and an undated one takes the newest'
   });
 });
 
+test("a mobile site is named after the app's spelling of its network", async () => {
+  const pois = await poisOf({ 'a.csv': sites(`2024,TELSTRA,1,${at(0)}`, `2024,TPG,2,${at(0)}`) });
+  expect(pois.map(({ name }) => name)).toEqual(['Telstra site 1', 'Vodafone/TPG site 2']);
+});
+
+test('a petrol station with the placeholder name UNKNOWN takes its brand', async () => {
+  expect(await poisOf({ 'a.csv': stations(`UNKNOWN,BP,${at(0)}`) })).toMatchObject([{ name: 'BP' }]);
+});
+
+test('a row with the categories pub and brewery gives one brewery', async () => {
+  const pois = await poisOf({ 'a.csv': list(`Mulga Brewhouse,"pub, brewery",${at(0)}`) });
+  expect(pois).toMatchObject([{ category: 'brewery', tag: 'BRW' }]);
+});
+
 test('one row of a list can give several services', async () => {
   expect(await poisOf({ 'a.csv': list(`Mulga Roadhouse,"pub, fuel; camp",${at(0)}`) })).toMatchObject([
     { category: 'camp_paid', subtype: 'camp_site_fee_unknown' },
