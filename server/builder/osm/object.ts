@@ -15,7 +15,7 @@ interface OsmObject {
   id: string | undefined;
   properties: Record<string, unknown>;
   outline: Position[];
-  /** ISO text, or seconds since 1970. */
+  /** ISO text, or Unix time in seconds or milliseconds. */
   timestamp: unknown;
 }
 
@@ -41,9 +41,11 @@ function isoTime(timestamp: unknown): string | undefined {
   if (!timestamp) return undefined;
   const text = String(timestamp);
   if (/^\d{9,10}$/.test(text)) return toIso(Number(text) * SECOND);
-  if (/T.*[+-]\d\d:?\d\d$/.test(text)) return toIso(Date.parse(text));
+  if (/^\d{12,13}$/.test(text)) return toIso(Number(text));
+  const hasUtcOffset = /T.*[+-]\d\d:?\d\d$/.test(text);
+  if (hasUtcOffset && !Number.isNaN(Date.parse(text))) return toIso(Date.parse(text));
   if (startsWithDay(text)) return text;
-  throw new Error(`the timestamp "${text}" isn't an ISO date or a count of seconds.`);
+  throw new Error(`the timestamp "${text}" isn't an ISO date or a Unix time in seconds or milliseconds.`);
 }
 
 export function osmPlace({ id, properties, outline, timestamp }: OsmObject): Place | null {

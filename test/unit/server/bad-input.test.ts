@@ -29,6 +29,10 @@ test.each([
     overpass({ type: 'way', id: 5, nodes: [1], tags: { amenity: 'fuel' } }),
   ],
   [/a\.json, element 1: lat: .*expected number/, overpass(node(1, {}, { lat: 'south' }))],
+  [
+    /a\.json, element 1: the timestamp "2024-13-45T10:00\+10:00"/,
+    overpass(node(1, { amenity: 'fuel' }, { timestamp: '2024-13-45T10:00+10:00' })),
+  ],
   [/a\.json: 1 row.*1 {2}skipped: no name.*The result is empty/s, overpass(node(1, { amenity: 'pub' }))],
   [/a\.csv, row 5: .* look swapped/, `Places\n\n${list(good, 'Mulga,pub,135,-30')}`],
   [/a\.csv, row 2: .* aren't degrees/, list('Mulga,pub,5009087,1207153')],

@@ -148,6 +148,12 @@ describe('forms of file', () => {
       sequence(feature(osmium, asLine), feature(osmium)),
     ],
     [
+      'a timestamp in milliseconds',
+      'w7',
+      'a.geojsonseq',
+      sequence(feature({ ...osmium, '@timestamp': Date.parse(timestamp) })),
+    ],
+    [
       "osmium's area ids",
       'r7',
       'a.geojsonl',
