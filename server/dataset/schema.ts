@@ -34,7 +34,7 @@ export function faultIn(schema: z.ZodType, value: unknown): string | undefined {
   return issue && `${[issue.path.join('.'), issue.message].filter(Boolean).join(': ')}.`;
 }
 
-const isShown = ({ category }: { category: string }): boolean => Object.hasOwn(CATEGORIES, category);
+export const isShown = ({ category }: { category: string }): boolean => Object.hasOwn(CATEGORIES, category);
 
 /** Throws, naming the cause, for anything that the app would refuse. */
 function checkDataset(value: unknown): Dataset {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-import { readDataset } from '../dataset/schema';
+import { isShown, readDataset } from '../dataset/schema';
 
 /** Smallest first. */
 export const ENCODINGS = ['br', 'gzip', 'identity'] as const;
@@ -13,6 +13,8 @@ export type Encoding = (typeof ENCODINGS)[number];
 export interface Snapshot {
   version: number;
   poiCount: number;
+  /** The distinct `category` values whose records the app skips. */
+  unknownCategories: string[];
   etag: string;
   bodies: Record<Encoding, Buffer>;
 }
@@ -22,7 +24,8 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 export async function loadSnapshot(path: string): Promise<Snapshot> {
   const { text, dataset } = await readDataset(path);
-  const { version, poiCount } = dataset;
+  const { version, poiCount, pois } = dataset;
+  const unknownCategories = [...new Set(pois.filter((poi) => !isShown(poi)).map((poi) => poi.category))];
   const identity = Buffer.from(text);
   // Weak, because the three encodings share it.
   const etag = `W/"${createHash('sha256').update(identity).digest('base64url')}"`;
@@ -30,5 +33,5 @@ export async function loadSnapshot(path: string): Promise<Snapshot> {
     promisify(brotliCompress)(identity, BROTLI),
     promisify(gzip)(identity, { level: constants.Z_BEST_COMPRESSION }),
   ]);
-  return { version, poiCount, etag, bodies: { br, gzip: gzipped, identity } };
+  return { version, poiCount, unknownCategories, etag, bodies: { br, gzip: gzipped, identity } };
 }

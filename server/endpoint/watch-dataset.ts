@@ -26,6 +26,11 @@ export async function watchDataset(path: string, log: (line: string) => void): P
   async function load(): Promise<Snapshot> {
     const snapshot = await loadSnapshot(path);
     log(`Loaded version ${snapshot.version}, with ${countOf(snapshot.poiCount, 'point')}.`);
+    if (snapshot.unknownCategories.length > 0) {
+      log(
+        `The app skips the points in these unknown categories: ${JSON.stringify(snapshot.unknownCategories)}.`,
+      );
+    }
     return snapshot;
   }
 

@@ -69,6 +69,12 @@ test('serves the file, less its byte-order mark, with fields and categories that
   });
 });
 
+test('logs the categories that the app will skip', async () => {
+  const { replace } = await serve();
+  const logLine = await replace(dataset(2, [hotel, { ...hotel, id: 'p2', category: 'Fuel' }]));
+  expect(logLine).toBe('The app skips the points in these unknown categories: ["Fuel"].');
+});
+
 test('answers 304 to its validator in every form, even with no-cache', async () => {
   const { ask } = await serve();
   const { etag } = (await ask()).headers;
