@@ -20,10 +20,6 @@ const PARSING: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
 };
 
-/** With `relax_quotes`, an unclosed quote stays at the start of its cell, which then takes in the following rows. */
-const UNCLOSED_QUOTE = /^"[^"]*[\r\n]/;
-const QUOTING_ADVICE = 'Put quotes around the whole value, and double each quote inside it.';
-
 interface Header {
   layout: Layout;
   delimiter: string;
@@ -70,18 +66,17 @@ function findHeader(text: string): Header {
 
 function parseRecords(text: string, delimiter: string): string[][] {
   try {
+    // With `trim`, text after a closing quote is still an error, so an unclosed quote cannot absorb later rows.
     return parse(text, { ...PARSING, delimiter, trim: true });
   } catch (cause) {
-    throw new Error(`a quote is unclosed or misplaced (${errorMessage(cause)}). ${QUOTING_ADVICE}`, {
+    const advice = 'Put quotes around the whole value, and double each quote inside it.';
+    throw new Error(`a quote is unclosed or misplaced (${errorMessage(cause)}). ${advice}`, {
       cause,
     });
   }
 }
 
 function checkCells(cells: string[], { headings, delimiter }: Header): void {
-  if (cells.some((cell) => UNCLOSED_QUOTE.test(cell))) {
-    throw new Error(`a quote is unclosed. ${QUOTING_ADVICE}`);
-  }
   if (cells.slice(headings.length).some(Boolean)) {
     throw new Error(
       `it has more cells than the header. Put quotes around any value that holds "${delimiter}".`,
