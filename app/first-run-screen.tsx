@@ -37,7 +37,7 @@ export function FirstRunScreen(): ReactElement {
       style={styles.screen}
       onLayout={({ nativeEvent }) => setShort(nativeEvent.layout.height < 780)}
     >
-      <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+      <ScrollView key={step.name} contentContainerStyle={styles.content} tabIndex={0}>
         <Masthead compact={short} />
         <PointList points={step.points}>
           {step.asks === 'location' && (

@@ -23,6 +23,9 @@ interface Props extends Pick<PressableProps, 'accessibilityActions' | 'onAccessi
   trailing?: ReactNode;
 }
 
+/** Above this scale a single word is wider than the text column of a row that has controls at both ends. */
+const MAX_FONT_SCALE = 1.5;
+
 /** The outline of a row in any list. */
 export const ROW_FRAME: ViewStyle = {
   backgroundColor: COLOR.surface,
@@ -39,10 +42,14 @@ export function PlaceRow(props: Props): ReactElement {
       <Touchable onPress={() => onPress()} style={styles.main} {...rest}>
         <TagBadge badge={badge} />
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {name}
           </Text>
-          <Text variant="small" color={warns ? COLOR.badText : COLOR.muted}>
+          <Text
+            variant="small"
+            color={warns ? COLOR.badText : COLOR.muted}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {detail}
           </Text>
         </View>
