@@ -31,7 +31,7 @@ export function MapCanvas({ coveredHeight }: { coveredHeight: number }): ReactEl
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={StyleSheet.absoluteFill} testID="map-canvas">
       <surface.MapSurface
         camera={camera}
         coveredHeight={coveredHeight}

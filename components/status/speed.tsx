@@ -16,6 +16,7 @@ export function Speed(): ReactElement {
       role="img"
       aria-label={kmh === null ? 'Speed unknown' : `Speed ${kmh} km/h`}
       style={styles.speed}
+      testID="speedometer"
     >
       <Text variant="figureLarge" maxFontSizeMultiplier={1} style={styles.figure} testID="speed">
         {kmh ?? '–'}
