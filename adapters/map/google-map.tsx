@@ -9,6 +9,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '@/lib/map/viewport';
 import { CachedTiles } from './cached-tiles';
 import { toPosition } from './geometry';
 import { GreyBackdrop } from './grey-backdrop';
+import { findPressedMarker } from './marker-press';
 import { PointMarkers, TravellerMarker } from './markers';
 import { Lines, Shading } from './shapes';
 import { useCamera } from './use-camera';
@@ -23,12 +24,13 @@ function mapTypeOf(base: BaseLayer, ready: boolean): MapType {
 export function GoogleMap(props: MapSurfaceProps): ReactNode {
   const { base, shading, lines, markers, traveller, onPress, onLongPress, onMarkerPress } = props;
   const map = useRef<MapView>(null);
-  const [ready, setReady] = useState(false);
-  const { level, mapProps } = useCamera(map, ready, props);
+  const [readyEventCount, setReadyEventCount] = useState(0);
+  const ready = readyEventCount > 0;
+  const { level, mapProps } = useCamera(map, readyEventCount, props);
   const cached = base.kind === 'cached';
 
-  function pressMarker({ nativeEvent }: MarkerPressEvent): void {
-    const marker = markers.find(({ key }) => key === nativeEvent.id);
+  function handleMarkerPress({ nativeEvent }: MarkerPressEvent): void {
+    const marker = findPressedMarker(nativeEvent.id, { markers, traveller }, level);
     if (marker) onMarkerPress(marker);
   }
 
@@ -51,11 +53,11 @@ export function GoogleMap(props: MapSurfaceProps): ReactNode {
         showsMyLocationButton={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setReady(true)}
+        onMapReady={() => setReadyEventCount((count) => count + 1)}
         onPress={() => onPress()}
         onPoiClick={() => onPress()}
         onLongPress={({ nativeEvent }) => onLongPress(toPosition(nativeEvent.coordinate))}
-        onMarkerPress={pressMarker}
+        onMarkerPress={handleMarkerPress}
       >
         {cached && Platform.OS === 'android' && <GreyBackdrop />}
         {cached && <CachedTiles key={`${base.epoch} ${base.folder}`} layer={base} />}

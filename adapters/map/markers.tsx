@@ -8,6 +8,7 @@ import { lookKey, markerArt } from '@/lib/map/marker-art';
 import type { MapMarker, MarkerLook, TravellerMark } from '@/lib/map/scene';
 
 import { toLatLng } from './geometry';
+import { TRAVELLER_MARKER_ID } from './marker-press';
 
 /** How long iOS goes on copying a new marker's view. Left on, it would do so every frame. */
 const DRAWING_MS = 500;
@@ -41,7 +42,8 @@ function LookMarker({ look, ...rest }: LookProps): ReactNode {
 
   // Android clips a marker's child views, so it gets a bundled image. Only plain cluster rings are bundled.
   const image = MARKER_IMAGES[lookKey(look.kind === 'cluster' ? { ...look, categories: [] } : look)];
-  return <Marker {...marker} image={image} tracksViewChanges={false} />;
+  // Android reads `zIndex` only at mount, so a change of `layer` remounts the marker.
+  return <Marker key={layer} {...marker} image={image} tracksViewChanges={false} />;
 }
 
 function PointMarker({ marker }: { marker: MapMarker }): ReactNode {
@@ -62,7 +64,7 @@ export function PointMarkers({ markers }: { markers: readonly MapMarker[] }): Re
 export function TravellerMarker({ traveller }: { traveller: TravellerMark }): ReactNode {
   return (
     <LookMarker
-      identifier="traveller"
+      identifier={TRAVELLER_MARKER_ID}
       coordinate={toLatLng(traveller)}
       look={traveller.look}
       rotation={traveller.rotationDeg}

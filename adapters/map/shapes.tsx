@@ -51,10 +51,11 @@ export function Lines({ lines, zoom }: { lines: readonly MapLine[]; zoom: number
   return lines.map((line) => <Line key={line.key} line={line} zoom={zoom} />);
 }
 
+/** Keyed by index: `shading.boxes` can contain duplicates, and iOS discards a polygon that is reordered. */
 export function Shading({ shading }: { shading: MapShading }): ReactNode {
-  return shading.boxes.map((box) => (
+  return shading.boxes.map((box, index) => (
     <Polygon
-      key={`${box.south} ${box.north} ${box.west} ${box.east}`}
+      key={index}
       coordinates={toOutline(box)}
       fillColor={shading.fill}
       strokeColor="transparent"

@@ -15,10 +15,13 @@ interface CameraBinding {
   mapProps: MapViewProps;
 }
 
-/** Sends the app's camera to Google's map, and Google's moves back to the app. */
+/**
+ * Applies `camera` to the native map and reports region changes through `onViewChange`. `readyEventCount` counts
+ * `onMapReady` events: Android emits another after reattaching the view, which cancels a running animation.
+ */
 export function useCamera(
   map: RefObject<MapView | null>,
-  ready: boolean,
+  readyEventCount: number,
   { camera, coveredHeight, onViewChange, onDrag }: MapSurfaceProps,
 ): CameraBinding {
   const [initialCamera] = useState(() => toGoogleCamera(camera, coveredHeight));
@@ -35,17 +38,17 @@ export function useCamera(
   }, [camera]);
 
   useEffect(() => {
-    if (!ready) return;
+    if (readyEventCount === 0) return;
     const target = toGoogleCamera(aim.current, coveredHeight);
     // New padding shifts the picture and cancels an animation, so then the map jumps to where it belongs.
     if (appliedPadding.current === coveredHeight) map.current?.animateCamera(target, { duration: 300 });
     else map.current?.setCamera(target);
     appliedPadding.current = coveredHeight;
-  }, [map, ready, camera, coveredHeight]);
+  }, [map, readyEventCount, camera, coveredHeight]);
 
-  /** A map that has no size yet reports an empty region. */
-  function viewOf(region: Region, { isGesture }: Details): Viewport | null {
-    if (!size.current || region.longitudeDelta === 0) return null;
+  /** Returns null before `onMapReady` and the first layout, when `region` is empty or stale. */
+  function recordRegion(region: Region, { isGesture }: Details): Viewport | null {
+    if (readyEventCount === 0 || !size.current || region.longitudeDelta === 0) return null;
     const view = toViewport(region, size.current);
     moves.current += 1;
     if (isGesture) aim.current = view;
@@ -64,14 +67,14 @@ export function useCamera(
   }
 
   function onRegionChange(region: Region, details: Details): void {
-    const view = viewOf(region, details);
+    const view = recordRegion(region, details);
     if (!view || performance.now() - reportedAt.current < REPORT_EVERY_MS) return;
     reportedAt.current = performance.now();
     onViewChange(view, false);
   }
 
   async function onRegionChangeComplete(region: Region, details: Details): Promise<void> {
-    const view = viewOf(region, details);
+    const view = recordRegion(region, details);
     if (!view) return;
     const move = moves.current;
     // Following sends this zoom back with each fix, so the slightest error in an estimate would add up.
