@@ -9,17 +9,27 @@ const inNode = (name) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${esModules})/)`],
 });
 
-const onPhone = (platform) => ({
+/** Metro resolves the `react-native` field to these sources. The `main` builds don't compile to worklets. */
+const gestureHandlerSources = {
+  '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+};
+
+const createBabelTransform = (callerOptions) => [
+  'babel-jest',
+  { caller: { name: 'metro', bundler: 'jest', ...callerOptions } },
+];
+
+const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/adapters/**/*.test.{ts,tsx}'],
-  moduleNameMapper,
-  // As Metro compiles it, so that the tests run what ships.
+  moduleNameMapper: { ...moduleNameMapper, ...gestureHandlerSources },
+  // As in Metro, React Compiler runs on the app's files and not on node_modules.
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-    ],
+    '/node_modules/.+\\.[jt]sx?$': createBabelTransform({ platform }),
+    '\\.[jt]sx?$': createBabelTransform({ platform, supportsReactCompiler: true }),
   },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/test/adapters/setup.ts'],
@@ -31,5 +41,5 @@ const onPhone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [inNode('unit'), onPhone('android'), onPhone('ios'), inNode('release')],
+  projects: [inNode('unit'), createPhoneProject('android'), createPhoneProject('ios'), inNode('release')],
 };

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { createPhoneNetwork } from '@/adapters/phone-network';
 import { settle } from '@/test/support/clock';
 
-// NetInfo's own JavaScript runs here, over the native module in setup.ts.
+// NetInfo's own JavaScript runs here, over jest-expo's mock of the native module.
 const { getCurrentState } = NativeModules.RNCNetInfo;
 const fetched = jest.spyOn(globalThis, 'fetch').mockImplementation(() => new Promise(() => {}));
 const state = (type) => ({ type, isConnected: type !== 'none' && type !== 'unknown', details: {} });

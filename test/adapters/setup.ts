@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { NativeModules, UIManager } from 'react-native';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { UIManager } from 'react-native';
 
 // With these, react-native-maps' own components render as in a build that has Google's SDK.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
@@ -9,9 +11,9 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
 }));
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 
-NativeModules.RNCNetInfo = {
-  configure: jest.fn(),
-  getCurrentState: jest.fn(async () => ({ type: 'cellular', isConnected: true, details: {} })),
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-};
+// Metro resolves `name.png` to `name@3x.png`. Jest has no density suffixes, so each image is a virtual module.
+const MARKER_DIRECTORY = join(__dirname, '../../assets/markers');
+for (const fileName of readdirSync(MARKER_DIRECTORY).filter((name) => name.endsWith('@3x.png'))) {
+  const modulePath = join(MARKER_DIRECTORY, fileName.replace('@3x', ''));
+  jest.doMock(modulePath, () => ({ uri: fileName }), { virtual: true });
+}

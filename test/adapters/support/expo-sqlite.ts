@@ -1,17 +1,32 @@
 import { unlink } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Platform } from 'react-native';
 
 import { scratchFolder } from '@/test/support/scratch';
 import { nodeDatabases } from '@/test/support/sqlite';
 
-const folder = scratchFolder();
+const databaseDirectory = scratchFolder();
+
+/** Android binds an integral number as INTEGER. iOS, like better-sqlite3, binds every number as REAL. */
+const convertValue = (value) =>
+  Platform.OS === 'android' && Number.isInteger(value) ? BigInt(value) : value;
+
+function convertParams(params) {
+  if (Array.isArray(params)) return params.map(convertValue);
+  return Object.fromEntries(Object.entries(params).map(([name, value]) => [name, convertValue(value)]));
+}
 
 /** expo-sqlite on real files. As on a phone, a delete takes only the file named, and rejects if it is missing. */
 export const expoSqlite = {
-  defaultDatabaseDirectory: folder,
+  defaultDatabaseDirectory: databaseDirectory,
   openDatabaseAsync: jest.fn(async (name) => {
-    const { exec, run, all, close } = await nodeDatabases(folder).open(name);
-    return { execAsync: exec, runAsync: run, getAllAsync: all, closeAsync: close };
+    const { exec, run, all, close } = await nodeDatabases(databaseDirectory).open(name);
+    return {
+      execAsync: exec,
+      runAsync: (source, params) => run(source, convertParams(params)),
+      getAllAsync: (source, params) => all(source, convertParams(params)),
+      closeAsync: close,
+    };
   }),
-  deleteDatabaseAsync: (name) => unlink(join(folder, name)),
+  deleteDatabaseAsync: (name) => unlink(join(databaseDirectory, name)),
 };

@@ -15,7 +15,7 @@ export const notifications = () => ({
 export const location = () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: granted,
-  getBackgroundPermissionsAsync: granted,
+  getBackgroundPermissionsAsync: jest.fn(granted),
   watchPositionAsync: jest.fn(async () => subscription()),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),

@@ -1,0 +1,141 @@
+import { act } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Platform } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { MARKER_IMAGES } from '@/assets/markers';
+import { CLUSTER_COUNTS, lookKey, markerArt } from '@/lib/map/marker-art';
+import { placeMarker } from '@/lib/map/marker-set';
+import { BADGES } from '@/lib/points/badge';
+import { poi } from '@/test/support/runtime';
+
+import { installFakeTimers } from './support/fake-timers';
+import { emitMapEvent, findNativeViews, getNativeProps } from './support/native-map';
+import { renderReadyMap } from './support/render-map';
+
+const isIos = Platform.OS === 'ios';
+
+const PUB = poi('Royal Hotel', 'pub', -30.1, 135.1);
+const PUB_MARKER = placeMarker(PUB);
+const SELECTED_PUB_MARKER = placeMarker(PUB, true);
+const CLUSTER_MARKER = {
+  key: 'cluster:1',
+  lat: -30.2,
+  lon: 184,
+  label: '20 places',
+  look: { kind: 'cluster', count: '20+', categories: ['pub', 'fuel'] },
+};
+const TRAVELLER = { lat: -30, lon: 135, look: { kind: 'traveller', state: 'moving' }, rotationDeg: 215 };
+
+/** Returns the image URI and the child SVG of the only mounted marker. */
+function getMarkerGraphics() {
+  const [marker] = findNativeViews('Marker');
+  return { imageUri: marker.props.image?.uri, svg: marker.findAllByType(SvgXml)[0]?.props.xml };
+}
+
+beforeEach(installFakeTimers);
+
+describe('rendering', () => {
+  test('passes the coordinate, anchor and accessibility label', async () => {
+    await renderReadyMap({ markers: [PUB_MARKER] });
+    expect(getNativeProps('Marker')).toMatchObject([
+      {
+        coordinate: { latitude: -30.1, longitude: 135.1 },
+        anchor: markerArt(PUB_MARKER.look).anchor,
+        accessibilityLabel: 'Royal Hotel, Pub',
+      },
+    ]);
+  });
+
+  test('normalizes a longitude above 180', async () => {
+    await renderReadyMap({ markers: [CLUSTER_MARKER] });
+    expect(getNativeProps('Marker')[0].coordinate.longitude).toBe(-176);
+  });
+
+  test.each([
+    ['tag_pub@3x.png', PUB_MARKER],
+    ['selected_pub@3x.png', SELECTED_PUB_MARKER],
+    ['cluster_20up@3x.png', CLUSTER_MARKER],
+  ])('uses %s on Android and a child SVG on iOS', async (imageUri, marker) => {
+    await renderReadyMap({ markers: [marker] });
+    expect(getMarkerGraphics()).toEqual(isIos ? { svg: markerArt(marker.look).svg } : { imageUri });
+  });
+
+  test('remounts a selected marker with a higher zIndex, which Android reads only at mount', async () => {
+    const map = await renderReadyMap({ markers: [PUB_MARKER] });
+    const [initialView] = findNativeViews('Marker');
+    const initialZIndex = initialView.props.zIndex;
+
+    map.updateProps({ markers: [SELECTED_PUB_MARKER] });
+    const [selectedView] = findNativeViews('Marker');
+    expect(selectedView === initialView).toBe(false);
+    expect(selectedView.props.zIndex).toBeGreaterThan(initialZIndex);
+  });
+
+  test('tracks view changes only on iOS, and only for 500 ms', async () => {
+    await renderReadyMap({ markers: [PUB_MARKER] });
+    expect(getNativeProps('Marker')[0].tracksViewChanges).toBe(isIos);
+
+    act(() => jest.advanceTimersByTime(500));
+    expect(getNativeProps('Marker')[0].tracksViewChanges).toBe(false);
+  });
+
+  test('rotates the flat traveller marker about its centre', async () => {
+    await renderReadyMap({ traveller: TRAVELLER });
+    expect(getNativeProps('Marker')).toMatchObject([
+      { rotation: 215, flat: true, anchor: { x: 0.5, y: 0.5 } },
+    ]);
+  });
+});
+
+describe('presses', () => {
+  test('reports the marker that has the pressed identifier', async () => {
+    const map = await renderReadyMap({ markers: [PUB_MARKER, CLUSTER_MARKER] });
+    await emitMapEvent('onMarkerPress', { id: getNativeProps('Marker')[1].identifier });
+    expect(map.onMarkerPress.mock.calls).toEqual([[CLUSTER_MARKER]]);
+  });
+
+  test('stops the event from propagating to the map', async () => {
+    await renderReadyMap({ markers: [PUB_MARKER] });
+    const stopPropagation = jest.fn();
+    getNativeProps('Marker')[0].onPress({ stopPropagation });
+    expect(stopPropagation).toHaveBeenCalled();
+  });
+
+  test('forwards a press on the traveller to the nearest marker that it overlaps', async () => {
+    const fartherMarker = placeMarker(poi('Farther', 'pub', -30.02, 135));
+    const nearerMarker = placeMarker(poi('Nearer', 'fuel', -30.01, 135));
+    const map = await renderReadyMap({ markers: [fartherMarker, nearerMarker], traveller: TRAVELLER });
+    await emitMapEvent('onMarkerPress', { id: 'traveller' });
+    expect(map.onMarkerPress.mock.calls).toEqual([[nearerMarker]]);
+  });
+
+  test('ignores a press on the traveller when it overlaps no marker', async () => {
+    const map = await renderReadyMap({ markers: [PUB_MARKER], traveller: TRAVELLER });
+    await emitMapEvent('onMarkerPress', { id: 'traveller' });
+    expect(map.onMarkerPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('images generated by `npm run assets`', () => {
+  const looks = [
+    ...Object.keys(BADGES).map((badge) => ({ kind: 'tag', badge, selected: false })),
+    ...Object.keys(BADGES).map((badge) => ({ kind: 'tag', badge, selected: true })),
+    ...CLUSTER_COUNTS.map((count) => ({ kind: 'cluster', count, categories: [] })),
+    ...['parked', 'moving', 'lost'].map((state) => ({ kind: 'traveller', state })),
+  ];
+
+  test('cover every look', () => {
+    expect(Object.keys(MARKER_IMAGES).sort()).toEqual(looks.map(lookKey).sort());
+  });
+
+  test('are three times the size of their SVG', () => {
+    for (const look of looks) {
+      const png = readFileSync(join(__dirname, `../../assets/markers/${lookKey(look)}@3x.png`));
+      const { width, height } = markerArt(look);
+      // The IHDR chunk stores the width at byte 16 and the height at byte 20.
+      expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([3 * width, 3 * height]);
+    }
+  });
+});
