@@ -57,29 +57,28 @@ export function createNearestStore({ services, map, notices, points }: Core): Ne
     answered = asked;
     store.setState(answers, true);
   });
-  let refreshing = Promise.resolve();
 
   /** After a jump or a data update, no answer is better than the old one while the new one is looked up. */
-  function update(): void {
+  function updateResults(): Promise<void> {
     if (isOutdated(answered)) store.setState(store.getInitialState(), true);
-    refreshing = refresh();
+    return refresh();
   }
 
   return {
     ...store,
     async show(group) {
-      if (!store.getState()[group]) update();
-      await refreshing;
+      // A result already on the button opens without a query, which a running sync would delay.
+      if (!store.getState()[group]) await updateResults();
       const found = store.getState()[group];
       if (found?.[0]) map.showPlace(found[0], group);
       else if (found) notices.toast(points.getState().dataset ? NONE_NEAR : NO_DATA_YET);
     },
     start() {
-      update();
+      void updateResults();
       return stopAll([
-        watch(map, ({ origin }) => [origin.lat, origin.lon], update),
-        watch(points, ({ revision }) => revision, update),
-        onResume(services.visibility, update),
+        watch(map, ({ origin }) => [origin.lat, origin.lon], updateResults),
+        watch(points, ({ revision }) => revision, updateResults),
+        onResume(services.visibility, updateResults),
       ]);
     },
   };

@@ -98,3 +98,15 @@ test('after a jump, Nearest shows no answer from the place left behind', async (
   await phone.fix(-32.1, 135);
   expect(shown).toEqual([undefined, 'Far']);
 });
+
+test('a Nearest tap opens the result on its button while the database is busy', async () => {
+  const { map, nearest, phone } = await withMap(FUEL);
+  await phone.fix(-30, 135);
+  phone.aroundSql = () => new Promise(() => {});
+  await phone.clock.advance(1000);
+  await phone.fix(-30.0002, 135);
+
+  await nearest.show('fuel');
+
+  expect(map.getState().selection).toMatchObject({ place: { name: 'Near' } });
+});
