@@ -1,6 +1,7 @@
 import { settle } from '../../support/clock';
 import { poi, testPhone } from '../../support/runtime';
 import { nodeDatabases } from '../../support/sqlite';
+import { drive, southward, storedPoints } from '../tracks/support';
 import { savePoint, updateData } from './support';
 
 const royal = poi('Royal Hotel', 'pub', -32, 138, { openingNotes: 'Till late' });
@@ -95,4 +96,15 @@ test('an update that replaces every point leaves custom points and their photos 
   await updateData(phone, [poi('New Hotel', 'pub', -20, 140)]);
   expect((await phone.launch()).customPoints.getState().items).toEqual([point]);
   expect([...phone.photos.stored.keys()]).toEqual(point.photoNames);
+});
+
+test('an update that replaces every point does not change a track or its points', async () => {
+  await phone.app.tracks.startRecording();
+  await drive(phone, southward(10));
+  await phone.app.tracks.stopRecording();
+  const expectedTracks = phone.app.tracks.getState().finished;
+
+  await updateData(phone, [poi('New Hotel', 'pub', -20, 140)]);
+  expect((await phone.launch()).tracks.getState().finished).toEqual(expectedTracks);
+  expect((await storedPoints(phone)).map(({ lat, lon }) => [lat, lon])).toEqual(southward(10));
 });
