@@ -68,7 +68,8 @@ export function createTracksStore(core: Core): TracksStore {
   let earliestFixAt = 0;
 
   location.onFix(async ({ fix, current }) => {
-    if (current || fix.t >= earliestFixAt) {
+    const wasClockSetBack = clock.now() < earliestFixAt;
+    if (current || fix.t >= earliestFixAt || wasClockSetBack) {
       earliestFixAt = 0;
       pick?.(fix);
     }

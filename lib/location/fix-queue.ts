@@ -9,6 +9,8 @@ export interface FixEvent extends Motion {
   current: boolean;
 }
 
+const isInFuture = (fix: Fix, now: number): boolean => fix.t - now > FIX_LIFE_MS;
+
 /**
  * The one way in for fixes. The watcher and the background task overlap, batch and replay, so each fix is
  * handled once, in time order, after the one before has been dealt with.
@@ -22,15 +24,16 @@ export function createFixQueue(
 
   function isNew(fix: Fix, now: number): boolean {
     if (!last || fix.t > last.t) return true;
-    const clockWentBack = last.t - now > FIX_LIFE_MS;
-    return clockWentBack && Math.abs(now - fix.t) < FIX_LIFE_MS;
+    // After the system clock is set back, `last.t` is in the future and new fixes have earlier timestamps.
+    return isInFuture(last, now) && !isInFuture(fix, now);
   }
 
   return (batch) => {
     const arrivedAt = clock.now();
-    const fixes = batch.filter(isOnEarth).sort((a, b) => a.t - b.t);
-    const newest = fixes[fixes.length - 1]?.t;
     return enqueue(async () => {
+      // A duplicate of `last` is removed first: after the clock is set back, it would sort after the new fixes.
+      const fixes = batch.filter((fix) => isOnEarth(fix) && fix.t !== last?.t).sort((a, b) => a.t - b.t);
+      const newest = fixes[fixes.length - 1]?.t;
       for (const raw of fixes) {
         if (!isNew(raw, arrivedAt)) continue;
         const motion = nextMotion(last, raw);

@@ -1,4 +1,5 @@
 import { nextMotion } from '@/lib/location/motion';
+import { HOUR } from '@/lib/time/clock';
 import { settle } from '@/test/support/clock';
 import { testPhone } from '@/test/support/runtime';
 
@@ -43,6 +44,30 @@ describe('the queue', () => {
       [1000, true],
       [0, true],
     ]);
+  });
+
+  describe('after the system clock is set back', () => {
+    async function setClockBack() {
+      const { phone, location, events, now } = await listening();
+      const previousFix = fix(now);
+      await location.receive([previousFix]);
+      events.length = 0;
+      phone.clock.shift(-HOUR);
+      return { location, events, previousFix, now: phone.clock.now() };
+    }
+
+    test('handles every fix of the next batch', async () => {
+      const { location, events, now } = await setClockBack();
+      const timestamps = [now - 40_000, now - 20_000, now];
+      await location.receive(timestamps.map((timestamp) => fix(timestamp)));
+      expect(events.map((event) => event.fix.t)).toEqual(timestamps);
+    });
+
+    test('drops a replay of the last fix from before the change', async () => {
+      const { location, events, previousFix, now } = await setClockBack();
+      await location.receive([previousFix, fix(now)]);
+      expect(events).toMatchObject([{ fix: { t: now }, current: true }]);
+    });
   });
 
   test('a listener that fails holds up neither the others nor the next fix', async () => {

@@ -93,6 +93,15 @@ test('a late batch is stored in order, without fixes from before the start, what
   expect((await storedPoints(phone)).map(({ t }) => t - start)).toEqual([0, 9000]);
 });
 
+test('the first batch is stored whole if the clock was set back after the track started', async () => {
+  const phone = await recordingPhone();
+  phone.clock.shift(-HOUR);
+  const now = phone.clock.now();
+  await phone.app.location.receive([fixAt(-30, now - 5000), fixAt(-30.001, now)]);
+
+  expect((await storedPoints(phone)).map(({ t }) => t)).toEqual([now - 5000, now]);
+});
+
 test('a track starts from the live fix, and a double tap starts one', async () => {
   const phone = testPhone();
   const { tracks } = await phone.launch();
