@@ -4,7 +4,14 @@ import { coalesce } from '@/lib/async/coalesce';
 import { storageFailure } from '@/lib/db/faults';
 import { nameProblem } from '@/lib/format/name';
 import type { CustomPoint } from '@/lib/saved/custom-points';
-import { CAMERA_REFUSED, hasChanges, MAX_PHOTOS, noteProblem, type Draft } from '@/lib/saved/draft';
+import {
+  CAMERA_REFUSED,
+  hasChanges,
+  MAX_PHOTOS,
+  noteProblem,
+  parseDraft,
+  type Draft,
+} from '@/lib/saved/draft';
 import { openPhotoFolder } from '@/lib/saved/photo-folder';
 import type { PhotoPicker, PhotoSource } from '@/lib/saved/photo-services';
 
@@ -135,13 +142,18 @@ export function createPointEditorStore(
       if (draft) await close(draft);
     },
     async restore() {
-      const left = JSON.parse((await preferences.getItem(DRAFT_KEY)) ?? 'null') as Draft | null;
-      if (!left) return;
+      const storedJson = await preferences.getItem(DRAFT_KEY);
+      if (storedJson === null) return;
+      const storedDraft = parseDraft(storedJson);
+      if (!storedDraft) {
+        notices.toast('Couldn’t reopen the point you were editing.');
+        return storeDraft();
+      }
       const recovering = picker.recover();
       const [recovery] = await Promise.allSettled([recovering]);
       const wasPicking = recovery.status === 'rejected' || recovery.value.length > 0;
       // Android can take the screens away and leave this store running.
-      const draft = getState().draft ?? (wasPicking || hasChanges(left) ? left : null);
+      const draft = getState().draft ?? (wasPicking || hasChanges(storedDraft) ? storedDraft : null);
       await (draft ? attach(draft, recovering) : storeDraft());
     },
   };

@@ -1,3 +1,4 @@
+import { CUSTOM_KINDS } from '@/constants/categories';
 import { characterCount } from '@/lib/format/name';
 import { formatCount } from '@/lib/format/quantity';
 import { wrapDegrees, type Position } from '@/lib/geo/sphere';
@@ -28,6 +29,28 @@ export function newDraft(id: string, { lat, lon }: Position): Draft {
     photoNames: [],
   };
   return { point, opened: point, isNew: true };
+}
+
+const isString = (value: unknown): boolean => typeof value === 'string';
+
+function isValidPoint({ id, name, kind, note, lat, lon, photoNames }: CustomPoint): boolean {
+  return (
+    [id, name, note].every(isString) &&
+    Object.keys(CUSTOM_KINDS).includes(kind) &&
+    [lat, lon].every(Number.isFinite) &&
+    Array.isArray(photoNames) &&
+    photoNames.every(isString)
+  );
+}
+
+/** Returns null if `json` is malformed or does not have the shape of a `Draft`. */
+export function parseDraft(json: string): Draft | null {
+  try {
+    const draft = JSON.parse(json) as Draft;
+    return isValidPoint(draft.point) && isValidPoint(draft.opened) ? draft : null;
+  } catch {
+    return null;
+  }
 }
 
 export function hasChanges({ point, opened }: Draft): boolean {
