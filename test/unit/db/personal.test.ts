@@ -1,9 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { readSchemaVersion } from '@/lib/db/database';
+import { storageFailure } from '@/lib/db/faults';
+import { MIGRATIONS } from '@/lib/db/migrations';
 import { openPersonalDatabase } from '@/lib/db/personal';
 import { KM } from '@/test/support/geo';
 import { poi, testPhone } from '@/test/support/runtime';
+import { scratchFolder } from '@/test/support/scratch';
 import { nodeDatabases } from '@/test/support/sqlite';
 
 const addCrawl = (sql, id) => sql.run('INSERT INTO crawl VALUES (?, ?, ?)', [id, 'Friday', '2027-01-07']);
@@ -63,3 +67,46 @@ test.each([
     expect(readFileSync(path).equals(spoilt)).toBe(true);
   },
 );
+
+test('corruption detected after opening is reported, and blocks all further statements', async () => {
+  const executeStatement = jest.fn((execute) => execute());
+  const onUnusable = jest.fn();
+  const personal = openPersonalDatabase(nodeDatabases(undefined, executeStatement), onUnusable);
+  await personal.withSql((sql) => addCrawl(sql, 'first'));
+
+  executeStatement.mockRejectedValueOnce(new Error('database disk image is malformed'));
+  await expect(personal.withSql(crawlIds)).rejects.toThrow('is damaged');
+  executeStatement.mockClear();
+  await expect(personal.withSql((sql) => addCrawl(sql, 'second'))).rejects.toThrow('is damaged');
+
+  expect(executeStatement).not.toHaveBeenCalled();
+  expect(onUnusable).toHaveBeenCalledTimes(1);
+});
+
+test('a real SQLITE_FULL error is recognised, and rolls back only its own transaction', async () => {
+  const personal = openPersonalDatabase(nodeDatabases(scratchFolder()), () => {});
+  await personal.withSql((sql) => addCrawl(sql, 'committed'));
+  // SQLite raises a `max_page_count` that is too small to the current page count.
+  await personal.withSql((sql) => sql.exec('PRAGMA max_page_count = 1'));
+
+  const transaction = personal.transaction(async (sql) => {
+    await addCrawl(sql, 'rolled back');
+    await addCrawl(sql, 'x'.repeat(100_000));
+  });
+
+  expect(await transaction.catch(storageFailure)).toBe('The phone’s storage is full.');
+  expect(await personal.withSql(crawlIds)).toEqual(['committed']);
+});
+
+test('a migration that fails before its commit is rolled back and retried', async () => {
+  let isDiskFull = true;
+  const files = nodeDatabases(scratchFolder(), (execute, { source }) => {
+    if (isDiskFull && source === 'COMMIT') throw new Error('database or disk is full');
+    return execute();
+  });
+  const personal = openPersonalDatabase(files, () => {});
+  await expect(personal.withSql(crawlIds)).rejects.toThrow('disk is full');
+
+  isDiskFull = false;
+  expect(await personal.withSql(readSchemaVersion)).toBe(MIGRATIONS.length);
+});
