@@ -28,6 +28,7 @@ export const datasetOf = (pois, version = 1) => ({ version, poiCount: pois.lengt
 function memoryPreferences() {
   const items = new Map();
   return {
+    items,
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async (key) => void items.delete(key),
