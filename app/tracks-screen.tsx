@@ -23,11 +23,11 @@ export function TracksScreen(): ReactElement {
     return (
       <Screen title="Tracks">
         {readFailure ? (
-          <EmptyState icon="alert-outline" title="Couldn’t read your tracks" hint={readFailure}>
-            <Button label="Try again" onPress={tracks.load} />
+          <EmptyState icon="alert" title="Couldn’t open your tracks" hint={readFailure}>
+            <Button label="Try again" variant="outlined" onPress={tracks.load} />
           </EmptyState>
         ) : (
-          <Loading label="Reading your tracks" />
+          <Loading label="Opening your tracks" />
         )}
       </Screen>
     );

@@ -45,6 +45,7 @@ export function OpenCrawl({ crawl }: { crawl: Crawl }): ReactElement {
         onDragEnd={({ from, to }) => crawls.moveStop(crawl.id, from, to)}
         animationConfig={DROP}
         containerStyle={styles.stops}
+        contentContainerStyle={styles.content}
         ListEmptyComponent={
           <EmptyState
             icon="playlist-plus"
@@ -76,6 +77,7 @@ export function OpenCrawl({ crawl }: { crawl: Crawl }): ReactElement {
 
 const styles = StyleSheet.create({
   stops: { flex: 1 },
+  content: { paddingHorizontal: SPACE.lg },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.lg },
   show: { flexGrow: 1 },
 });

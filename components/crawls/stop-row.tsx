@@ -72,7 +72,7 @@ export function StopRow({ crawl: { id, stops }, stop, lifted, onLift }: Props): 
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm, borderRadius: RADIUS.card },
+  row: { marginBottom: SPACE.sm, borderRadius: RADIUS.card },
   lifted: { boxShadow: SHADOW.card },
   handle: {
     width: SIZE.target,

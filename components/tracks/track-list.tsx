@@ -40,7 +40,7 @@ export function TrackList({ finished, header }: Props): ReactElement {
       {deleting && (
         <ConfirmDialog
           title="Delete this track?"
-          message={`“${deleting.name}” will be gone for good.`}
+          message={`“${deleting.name}” will be deleted for good.`}
           confirmLabel="Delete"
           onConfirm={() => tracks.remove(deleting)}
           onClose={() => setDeleting(null)}

@@ -59,7 +59,7 @@ export function TrackRow({ track, onRename, onDelete }: Props): ReactElement {
         </Text>
         <IconButton icon="pencil" label={`Rename ${name}`} variant="plain" onPress={() => onRename(track)} />
         <IconButton
-          icon="trash-can-outline"
+          icon="delete"
           label={`Delete ${name}`}
           variant="plain"
           color={COLOR.badText}
