@@ -91,8 +91,11 @@ export function createTileCache(
     const growth = row.bytes - (before?.kind === row.kind ? before.bytes : 0);
     // If making room on the disk didn't help last time, more of it would only empty the cache.
     const diskIsLow = !lastWriteFailed && (await files.freeBytes()) < DISK_RESERVE_BYTES;
+    const shareExcessBytes = bytesHeld(totals, row.kind) + growth - capBytes * SHARE[row.kind];
+    // A kill can leave a downloaded tile marked as enlarged, which puts that kind over its share.
+    const totalExcessBytes = bytesHeld(totals) + growth - capBytes;
     return chooseVictims(index, row, {
-      capBytes: bytesHeld(totals, row.kind) + growth - capBytes * SHARE[row.kind],
+      capBytes: Math.max(shareExcessBytes, totalExcessBytes),
       diskBytes: diskIsLow ? growth : 0,
       spareFrom: presentView,
     });
@@ -105,6 +108,8 @@ export function createTileCache(
   ): Promise<TileRow> {
     const row = { ...tile, bytes: bytes.length, used: ++uses };
     const victims = await victimsFor(row, before);
+    // A corrupt index was just recreated empty, so `before` and `victims` are invalid. `read` rebuilds it and retries.
+    if (emptied) return row;
     await index.setInDoubt([...victims, row]);
     for (const victim of victims) await shelf.remove(victim);
     if (victims.length > 0) await index.remove(victims);

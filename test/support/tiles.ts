@@ -10,6 +10,14 @@ function chunk(type, data) {
   return framed;
 }
 
+const pixelChunksBySize = new Map();
+
+function getPixelChunk(size) {
+  if (!pixelChunksBySize.has(size))
+    pixelChunksBySize.set(size, chunk('IDAT', deflateSync(Buffer.alloc(size * (size / 8 + 1)))));
+  return pixelChunksBySize.get(size);
+}
+
 /** A black PNG that carries `text`, so that a test can tell one tile from another. */
 export function pngTile(text = '', size = 256) {
   const header = Buffer.alloc(13);
@@ -20,7 +28,7 @@ export function pngTile(text = '', size = 256) {
     Buffer.from('89504e470d0a1a0a', 'hex'),
     chunk('IHDR', header),
     chunk('tEXt', Buffer.from(`Title\0<${text}>`)),
-    chunk('IDAT', deflateSync(Buffer.alloc(size * (size / 8 + 1)))),
+    getPixelChunk(size),
     chunk('IEND', Buffer.alloc(0)),
   ]);
 }
