@@ -42,6 +42,6 @@ export function createTileFiles(): TileFiles {
       if (file.exists) file.delete();
     },
     removeFolder: (path) => withFolder(path, (folder) => folder.delete()),
-    renameFolder: (path, name) => withFolder(path, (folder) => folder.moveSync(new Directory(uri, name))),
+    renameFolder: (path, name) => withFolder(path, (folder) => folder.rename(name)),
   };
 }
