@@ -4,8 +4,10 @@ import { estimateAreas, type Area } from '@/lib/tiles/area';
 import type { TileCache } from '@/lib/tiles/cache';
 import type { Downloads } from '@/lib/tiles/downloads';
 import { saveArea, type SaveEnding, type SaveProgress } from '@/lib/tiles/save-area';
+import type { Stop } from '@/lib/time/clock';
 
 import type { Core } from './core';
+import { watch } from './watch';
 
 export interface Saving extends SaveProgress {
   area: Area;
@@ -28,6 +30,18 @@ export function createAreaSavingStore(
 ): AreaSavingStore {
   const store = createStore<{ saving: Saving | null }>(() => ({ saving: null }));
   let running: AbortController | null = null;
+  let releaseWakeLock: Stop | null = null;
+
+  // The system suspends the app when the screen locks, which would stall the download.
+  // The wake lock is released while there is no signal, to save the battery.
+  watch(
+    store,
+    ({ saving }) => saving !== null && saving.ending === null && !saving.waiting,
+    (isDownloading) => {
+      releaseWakeLock?.();
+      releaseWakeLock = isDownloading ? services.screenLock.keepAwake() : null;
+    },
+  );
 
   function dismiss(): void {
     running?.abort();

@@ -68,8 +68,8 @@ export function SaveAreaDialog({ areas, onClose }: Props): ReactElement | null {
       ]}
     >
       <Text>
-        Keeps the {MAP_STYLES[area.style].name} map on screen for when there is no signal, in enough detail
-        for:
+        Saves the area on screen in {MAP_STYLES[area.style].name}, for use with no signal. How much detail do
+        you need?
       </Text>
       <Segmented
         label="Detail"

@@ -48,6 +48,9 @@ export function SavingNotice({
       <Text variant="caption" color={COLOR.muted} capped>
         {formatCount(doneTiles)} of {countOf(total, 'tile')}
       </Text>
+      <Text variant="caption" color={COLOR.muted} capped>
+        Keep the app open
+      </Text>
     </ClosableNotice>
   );
 }

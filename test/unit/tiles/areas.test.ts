@@ -67,6 +67,30 @@ describe('Save this area', () => {
     expect(saving()).toMatchObject({ ending: 'saved', doneTiles: choices[0].missingTiles });
   });
 
+  test('holds a wake lock until the download completes', async () => {
+    const { phone, area, choices } = await overHawker();
+    const completion = area.save(choices[0]);
+    expect(phone.device.getState().awake).toBe(true);
+    await completion;
+    expect(phone.device.getState().awake).toBe(false);
+  });
+
+  test('releases the wake lock when cancelled', async () => {
+    const { phone, area, choices } = await overHawker();
+    const completion = area.save(choices[0]);
+    area.dismiss();
+    await completion;
+    expect(phone.device.getState().awake).toBe(false);
+  });
+
+  test('releases the wake lock while there is no signal', async () => {
+    const { phone, area, choices } = await overHawker();
+    await phone.connect('none');
+    void area.save(choices[0]);
+    await phone.clock.advance(MINUTE);
+    expect(phone.device.getState().awake).toBe(false);
+  });
+
   test('saves the rest around a broken tile, and does not call the area saved', async () => {
     const { phone, area, choices, saving } = await overHawker();
     phone.reply = (path) => (path === phone.asked[0] ? status(500) : goodReply(path));
