@@ -24,12 +24,13 @@ export function MapLegend(): ReactElement {
           accessible
           role="img"
           aria-label={`Scale: ${scale.label}`}
-          style={[styles.bar, { width: scale.width }]}
+          style={styles.scale}
           testID="scale-bar"
         >
-          <Text variant="tiny" capped centred numberOfLines={1}>
+          <Text variant="tiny" capped>
             {scale.label}
           </Text>
+          <View style={[styles.line, { width: scale.width }]} testID="scale-line" />
         </View>
       )}
       {credit !== '' && (
@@ -47,10 +48,13 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
     pointerEvents: 'none',
   },
-  bar: {
-    backgroundColor: COLOR.surface,
+  // The label can be wider than the line, so only the line has a fixed width.
+  scale: { alignItems: 'center', padding: 2, paddingTop: 0, backgroundColor: COLOR.surface },
+  line: {
+    height: 5,
     borderWidth: BORDER.control,
     borderTopWidth: 0,
     borderColor: COLOR.text,

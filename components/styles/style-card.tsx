@@ -30,10 +30,11 @@ interface Props {
   id: MapStyleId;
   inUse: boolean;
   coverage: Coverage | undefined;
+  compact: boolean;
   onPress(): void;
 }
 
-export function StyleCard({ id, inUse, coverage, onPress }: Props): ReactElement {
+export function StyleCard({ id, inUse, coverage, compact, onPress }: Props): ReactElement {
   const { services, tiles } = useRuntime();
   const { name, goodFor, googleMapType } = MAP_STYLES[id];
   const bytes = useStore(tiles, ({ totals }) => bytesHeld(totals, id));
@@ -48,7 +49,7 @@ export function StyleCard({ id, inUse, coverage, onPress }: Props): ReactElement
       aria-checked={inUse}
       aria-label={`${name}. ${size}. ${goodFor}. ${promise}`}
       onPress={() => onPress()}
-      style={[styles.card, inUse && styles.inUse]}
+      style={[styles.card, compact && styles.compactCard, inUse && styles.inUse]}
       testID={`style-${id}`}
     >
       <View style={styles.preview}>
@@ -84,6 +85,7 @@ export function StyleCard({ id, inUse, coverage, onPress }: Props): ReactElement
 
 const styles = StyleSheet.create({
   card: { minHeight: 88, flexDirection: 'row', backgroundColor: COLOR.surface, borderRadius: RADIUS.card },
+  compactCard: { minHeight: 72 },
   inUse: { backgroundColor: COLOR.tint, boxShadow: SHADOW.card },
   // Drawn over the card, so that a thicker edge moves nothing.
   edge: {
@@ -112,7 +114,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLOR.primary,
     borderBottomRightRadius: RADIUS.control,
   },
-  words: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  words: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { MAP_STYLE_IDS, type MapStyleId } from '@/constants/map-styles';
@@ -18,6 +17,8 @@ import { CacheMeter } from './cache-meter';
 import { StyleCard } from './style-card';
 
 const TALLEST = 760;
+/** Below this sheet height, five full-size cards do not fit above the buttons. */
+const COMPACT_BELOW_HEIGHT = 680;
 
 interface Props {
   onSaveArea(): void;
@@ -49,17 +50,18 @@ export function StylePicker({ onSaveArea, onClose }: Props): ReactElement {
   }
 
   const actions = sources[inUse] && (
-    <ButtonRow>
+    <View style={styles.actions}>
       <Button
         label={shaded ? 'Hide saved areas' : 'Show saved areas'}
         variant={shaded ? 'tinted' : 'outlined'}
         onPress={toggleShading}
+        style={styles.action}
         testID="saved-areas"
       />
       {allowsSavingAreas(sources, inUse) && (
-        <Button label="Save this area" onPress={onSaveArea} testID="save-area" />
+        <Button label="Save this area" onPress={onSaveArea} style={styles.action} testID="save-area" />
       )}
-    </ButtonRow>
+    </View>
   );
 
   return (
@@ -71,6 +73,7 @@ export function StylePicker({ onSaveArea, onClose }: Props): ReactElement {
             id={id}
             inUse={id === inUse}
             coverage={coverages[id]}
+            compact={room < COMPACT_BELOW_HEIGHT}
             onPress={() => choose(id)}
           />
         ))}
@@ -87,4 +90,7 @@ export function StylePicker({ onSaveArea, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { gap: SPACE.sm },
+  // The labels wrap instead of the row, since stacked buttons would hide the fifth card on a small phone.
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,9 +10,9 @@ import { boxOfRange, rangesOfView, tileLevel, type TileRange } from './grid';
  * shaded: a few of them cover the continent, and none can be enlarged to a zoom that is any use for driving.
  */
 export const SHADES = [
-  { name: 'Region', fromLevel: 7 },
-  { name: 'Roads', fromLevel: 10 },
-  { name: 'Tracks', fromLevel: 13 },
+  { name: 'Overview', fromLevel: 7 },
+  { name: 'Driving', fromLevel: 10 },
+  { name: 'Close-up', fromLevel: 13 },
 ] as const;
 
 /** The colour of so many shades, one over another. No style uses this hue for ground. */
