@@ -41,20 +41,11 @@ function ringOf({ south, north, west, east }: Box): LatLngTuple[] {
 
 export function createShadingView(map: LeafletMap): (shadings: readonly MapShading[]) => void {
   return createReconciler(({ boxes, fill }) => {
-    const style = {
-      stroke: false,
-      fillColor: fill,
-      fillOpacity: 1,
-      fillRule: 'nonzero',
-      interactive: false,
-    } as const;
-    const shape = polygon(
-      boxes.map((box) => [ringOf(box)]),
-      style,
-    )
-      .addTo(map)
-      .bringToBack();
-    shape.getElement()?.setAttribute('data-shading', String(boxes.length));
-    return shape;
+    const style = { stroke: false, fillColor: fill, fillOpacity: 1, interactive: false };
+    // One polygon per box, as on a phone, so that overlapping boxes are darker.
+    const shapes = boxes.map((box) => polygon(ringOf(box), style));
+    const group = layerGroup(shapes).addTo(map);
+    for (const shape of shapes) shape.bringToBack().getElement()?.setAttribute('data-shading', '');
+    return group;
   });
 }
