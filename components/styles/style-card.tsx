@@ -85,7 +85,7 @@ export function StyleCard({ id, inUse, coverage, compact, onPress }: Props): Rea
 
 const styles = StyleSheet.create({
   card: { minHeight: 88, flexDirection: 'row', backgroundColor: COLOR.surface, borderRadius: RADIUS.card },
-  compactCard: { minHeight: 72 },
+  compactCard: { minHeight: 78 },
   inUse: { backgroundColor: COLOR.tint, boxShadow: SHADOW.card },
   // Drawn over the card, so that a thicker edge moves nothing.
   edge: {

@@ -35,10 +35,12 @@ export class PictureLayer extends GridLayer {
 
   protected override createTile({ z, x, y }: Coords, done: DoneCallback): HTMLElement {
     const tile = Object.assign(document.createElement('img'), { alt: '' });
+    const address = `${z}/${x}/${y}`;
+    tile.dataset.address = address;
     let painted = '';
 
     const paint = coalesce(async () => {
-      const picture = await this.read(`${z}/${x}/${y}`);
+      const picture = await this.read(address);
       const version = `${picture?.state} ${picture?.image.size}`;
       if (version === painted) return;
       painted = version;
