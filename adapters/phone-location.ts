@@ -44,6 +44,20 @@ const toFix = ({ coords, timestamp }: Location.LocationObject): Fix => ({
   accuracyM: coords.accuracy,
 });
 
+/**
+ * Android registers no location request for a task that starts while system Location is off. Enabling Location in
+ * Quick Settings emits no resume event, so the watcher's next fix triggers the restart.
+ */
+let taskNeedsRestart = false;
+
+function restartTaskIfNeeded(): void {
+  if (!taskNeedsRestart) return;
+  taskNeedsRestart = false;
+  Location.startLocationUpdatesAsync(TASK, BACKGROUND).catch(() => {
+    taskNeedsRestart = true;
+  });
+}
+
 export const phoneLocation: LocationSource = {
   watch(onFix, onError) {
     let subscription: Location.LocationSubscription | undefined;
@@ -62,7 +76,9 @@ export const phoneLocation: LocationSource = {
     }
 
     function deliver(location: Location.LocationObject): void {
-      if (!stopped) onFix(toFix(location));
+      if (stopped) return;
+      restartTaskIfNeeded();
+      onFix(toFix(location));
     }
 
     Location.watchPositionAsync(WATCHER, deliver, fail).then((started) => {
@@ -71,8 +87,15 @@ export const phoneLocation: LocationSource = {
     }, fail);
     return stop;
   },
-  startBackground: () => Location.startLocationUpdatesAsync(TASK, BACKGROUND),
+  async startBackground() {
+    const [locationEnabled] = await Promise.all([
+      Location.hasServicesEnabledAsync(),
+      Location.startLocationUpdatesAsync(TASK, BACKGROUND),
+    ]);
+    taskNeedsRestart = !locationEnabled;
+  },
   async stopBackground() {
+    taskNeedsRestart = false;
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },
 };

@@ -131,6 +131,35 @@ describe('the background task', () => {
     expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
   });
 
+  describe('started while system Location is off', () => {
+    beforeEach(async () => {
+      Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+      phoneLocation.watch(jest.fn(), jest.fn());
+      await phoneLocation.startBackground();
+      Location.startLocationUpdatesAsync.mockClear();
+    });
+
+    test('is restarted once when fixes begin to arrive', () => {
+      watcher().deliver(report(1000));
+      watcher().deliver(report(2000));
+      expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+    });
+
+    test('is not restarted after stopBackground', async () => {
+      await phoneLocation.stopBackground();
+      watcher().deliver(report(1000));
+      expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+    });
+
+    test('is restarted at the next fix if the first restart fails', async () => {
+      Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('Start not allowed'));
+      watcher().deliver(report(1000));
+      await settle();
+      watcher().deliver(report(2000));
+      expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+    });
+  });
+
   test('hands on a whole batch, and ends only when it has been dealt with', async () => {
     const handled = [];
     const [, run] = define((fixes) => settle().then(() => handled.push(...fixes.map(({ t }) => t))));

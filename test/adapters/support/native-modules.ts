@@ -16,8 +16,9 @@ export const location = () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: granted,
   getBackgroundPermissionsAsync: jest.fn(granted),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   watchPositionAsync: jest.fn(async () => subscription()),
-  startLocationUpdatesAsync: jest.fn(),
+  startLocationUpdatesAsync: jest.fn(async () => {}),
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
 });
