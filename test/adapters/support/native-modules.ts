@@ -3,6 +3,7 @@
 const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
 const subscription = () => ({ remove: jest.fn() });
 
+/** @public Loaded through `jest.requireActual`, which knip does not trace. */
 export const notifications = () => ({
   AndroidImportance: { HIGH: 6 },
   AndroidNotificationPriority: { HIGH: 'high' },
@@ -12,6 +13,7 @@ export const notifications = () => ({
   setNotificationHandler: jest.fn(),
 });
 
+/** @public Loaded through `jest.requireActual`, which knip does not trace. */
 export const location = () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: granted,
@@ -23,6 +25,7 @@ export const location = () => ({
   hasStartedLocationUpdatesAsync: jest.fn(),
 });
 
+/** @public Loaded through `jest.requireActual`, which knip does not trace. */
 export const battery = () => ({
   BatteryState: jest.requireActual('expo-battery').BatteryState,
   getBatteryLevelAsync: jest.fn(async () => 0.8),

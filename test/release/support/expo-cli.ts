@@ -9,7 +9,7 @@ export const BUILD_TIMEOUT_MS = 900_000;
 const EXCLUDED_VARIABLES = /^(EXPO_PUBLIC_|GOOGLE_MAPS_|JEST_|NODE_ENV$|DEV_HOST$|POIS_FILE$)/;
 
 /** Returns an offline environment that contains `settings` and none of the developer's own build settings. */
-export function createEnvironment(settings) {
+function createEnvironment(settings) {
   const inheritedEntries = Object.entries(process.env).filter(([name]) => !EXCLUDED_VARIABLES.test(name));
   return {
     ...Object.fromEntries(inheritedEntries),
