@@ -6,10 +6,10 @@ import { createRoot } from '@/app/root';
 import { createRuntime } from '@/stores/runtime';
 
 import { createBrowserMap } from './map/browser-map';
-import { trackDatabases } from './simulator/activity';
 import { startSimulator } from './simulator/script-api';
 import { createSimulation } from './simulator/simulation';
 import { Workbench } from './simulator/workbench';
+import { createBrowserDatabases } from './stand-ins/databases';
 import { standInEndpoints } from './stand-ins/endpoints';
 import { createBrowserPhotos } from './stand-ins/photos';
 import { createBrowserTiles } from './stand-ins/tiles';
@@ -23,7 +23,7 @@ const runtime = createRuntime({
   ...simulation.device.services,
   ...standInEndpoints(simulation.httpGet, servicesUrl),
   clock: simulation.clock,
-  databases: trackDatabases(portableServices.databases, simulation.activity),
+  databases: createBrowserDatabases(portableServices.databases, simulation.activity),
   tiles: createBrowserTiles({ servicesUrl, googleDrawn: simulation.controls.getState().googleDrawn }),
   photos: createBrowserPhotos(),
 });
