@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { LoadStatus } from '@/components/saved/load-status';
 import { RecordingCard } from '@/components/tracks/recording-card';
 import { TrackList } from '@/components/tracks/track-list';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Loading } from '@/components/ui/loading';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/tokens';
@@ -22,13 +22,7 @@ export function TracksScreen(): ReactElement {
   if (!finished) {
     return (
       <Screen title="Tracks">
-        {readFailure ? (
-          <EmptyState icon="alert" title="Couldn’t open your tracks" hint={readFailure}>
-            <Button label="Try again" variant="outlined" onPress={tracks.load} />
-          </EmptyState>
-        ) : (
-          <Loading label="Opening your tracks" />
-        )}
+        <LoadStatus noun="tracks" errorMessage={readFailure} onRetry={tracks.load} />
       </Screen>
     );
   }

@@ -36,9 +36,11 @@ export function CrawlList(): ReactElement {
           </ListFallback>
         }
       />
-      <Footer>
-        <Button label="New crawl" icon="plus" size="main" onPress={() => setNaming(true)} />
-      </Footer>
+      {all && (
+        <Footer>
+          <Button label="New crawl" icon="plus" size="main" onPress={() => setNaming(true)} />
+        </Footer>
+      )}
       {naming && <NameDialog title="New crawl" onSave={crawls.create} onClose={() => setNaming(false)} />}
     </>
   );
