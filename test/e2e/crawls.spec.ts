@@ -82,6 +82,8 @@ for (const { inputName, hasTouch } of INPUT_DEVICES) {
       await app.tap('Show route');
       await expect.poll(() => getSegmentDirections(app)).toEqual([SOUTH_WEST, EAST]);
 
+      // The new order is rendered before it is committed. `advance` resolves once the database is idle.
+      await app.simulator.advance(0);
       await app.restart();
       await expect.poll(() => getSegmentDirections(app)).toEqual([SOUTH_WEST, EAST]);
       await app.openTab('Crawl');
