@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { CrashGuard } from '@/components/faults/crash-guard';
 import { StorageFaultDialog } from '@/components/faults/storage-fault-dialog';
 import { MapSurfaceContext } from '@/components/map/map-canvas';
+import { ModalBackground } from '@/components/ui/modal-background';
 import { PAPER_THEME } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/toast';
 import { useAppFonts } from '@/hooks/use-app-fonts';
@@ -35,7 +36,7 @@ function App({ runtime }: { runtime: Runtime }): ReactElement | null {
           <StatusBar style="dark" />
           <CrashGuard>
             <PaperProvider theme={PAPER_THEME}>
-              {accepted ? <Tabs /> : <FirstRunScreen />}
+              <ModalBackground>{accepted ? <Tabs /> : <FirstRunScreen />}</ModalBackground>
               <PointEditorScreen />
               <StorageFaultDialog />
               <Toast />

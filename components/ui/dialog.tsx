@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { BORDER, COLOR, RADIUS, SPACE } from '@/constants/tokens';
+import { useCountAsModal } from '@/hooks/use-modal-count';
 
 import { ButtonRow } from './button-row';
 import { Text } from './text';
@@ -19,6 +20,7 @@ interface Props {
 
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, onClose, buttons, typing, children }: Props): ReactElement {
+  useCountAsModal(true);
   return (
     <Portal>
       <Modal

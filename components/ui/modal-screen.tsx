@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLOR } from '@/constants/tokens';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useCountAsModal } from '@/hooks/use-modal-count';
 
 import { Footer } from './footer';
 import { IconButton } from './icon-button';
@@ -23,6 +24,7 @@ interface Props extends Omit<ComponentProps<typeof Screen>, 'accessory' | 'title
 export function ModalScreen({ onClose, footer, ...screen }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   useBackButton(onClose);
+  useCountAsModal(true);
   return (
     <Portal>
       <View

@@ -4,8 +4,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BORDER, COLOR, RADIUS, SPACE } from '@/constants/tokens';
+import { BORDER, COLOR, RADIUS, SIZE, SPACE } from '@/constants/tokens';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useCountAsModal } from '@/hooks/use-modal-count';
 
 import { Footer } from './footer';
 import { IconButton } from './icon-button';
@@ -17,7 +18,7 @@ interface Props {
   header?: ReactNode;
   /** From the foot of the screen. */
   height: number;
-  /** Dims what is behind, where a tap closes the sheet. Without it the map stays in use. */
+  /** Adds a scrim below the status strip, and a tap on it calls `onClose`. Without it the map stays interactive. */
   modal?: boolean;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
@@ -52,9 +53,17 @@ export function Sheet({
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   useBackButton(onClose);
+  useCountAsModal(modal === true);
   return (
     <Portal>
-      {modal && <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />}
+      {modal && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={[styles.scrim, { marginTop: top + SIZE.statusStrip + BORDER.bar }]}
+        />
+      )}
       <BottomSheet
         snapPoints={[height]}
         topInset={top}

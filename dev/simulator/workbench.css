@@ -21,6 +21,11 @@
 .phone [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+/* An inactive tab stays in the DOM behind the active one, where the keyboard could still focus its controls. */
+.phone [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 .waiting {
   margin: auto;
   padding: 32px;

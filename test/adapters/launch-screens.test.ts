@@ -65,6 +65,14 @@ describe('after the first run', () => {
     expect(await screen.findByTestId('search-result')).toHaveTextContent(/Royal Hotel/);
   });
 
+  test('screen readers cannot reach the map behind Search until it closes', async () => {
+    await pressElement(screen.getByTestId('search-open'));
+    expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
+
+    await pressElement(screen.getByRole('button', { name: 'Close' }));
+    expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+
   test('the style picker changes the native mapType', async () => {
     await pressElement(screen.getByTestId('style-open'));
     await pressElement(await screen.findByTestId('style-topo'));

@@ -39,8 +39,11 @@ test('no screen has a serious or critical axe violation', async ({ app, page }) 
   const violations = [];
 
   await visitEveryScreen({ app, page }, async (screenName) => {
-    // Inactive tabs stay in the DOM under aria-hidden. On a phone they are not focusable.
-    const results = await new AxeBuilder({ page }).include('.phone').exclude('[aria-hidden=true]').analyze();
+    // Legacy mode analyses in the page itself. The default opens a new page for each analysis.
+    const results = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
     for (const { id, impact, nodes } of results.violations) {
       if (impact === 'serious' || impact === 'critical')
         violations.push(...nodes.map(({ html }) => `${screenName}: ${id} in ${html}`));

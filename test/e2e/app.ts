@@ -58,7 +58,10 @@ export function appIn(page) {
     tap: (name) => page.getByRole('button', { name, exact: true }).click(),
 
     async longPressMap(x = 200, y = 330) {
-      await page.mouse.click(x, y, { delay: 900 });
+      await page.mouse.move(x, y);
+      await page.mouse.down();
+      await expect(page.getByRole('dialog', { name: 'New custom point' })).toBeVisible();
+      await page.mouse.up();
     },
 
     /** What the app has asked of the phone: `opened`, `awake`, `backgroundTask` and so on. */

@@ -16,16 +16,11 @@ export function findLayoutViolations() {
     return parent.matches('.phone') ? [parent] : [parent, ...getAncestors(parent)];
   }
 
-  function isInInactiveTab(element) {
-    return getAncestors(element).some((ancestor) => getComputedStyle(ancestor).zIndex === '-1');
-  }
-
   function queryVisible(selector) {
     return [...document.querySelector('.phone').querySelectorAll(selector)].filter(
       (element) =>
-        element.checkVisibility({ opacityProperty: true }) &&
-        !element.closest('[data-testid=map]') &&
-        !isInInactiveTab(element),
+        element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+        !element.closest('[data-testid=map]'),
     );
   }
 
@@ -41,7 +36,7 @@ export function findLayoutViolations() {
   }
 
   function isClipped(text) {
-    if (text.scrollWidth > text.clientWidth + TOLERANCE) return true;
+    if (text.scrollWidth > text.clientWidth) return true;
     const box = text.getBoundingClientRect();
     let isInScrollView = false;
     return getAncestors(text).some((ancestor) => {

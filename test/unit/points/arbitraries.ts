@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { pick, seeded } from '@/dev/sample/world/chance';
 import { wrapDegrees } from '@/lib/geo/sphere';

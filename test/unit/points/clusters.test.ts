@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { seeded } from '@/dev/sample/world/chance';
 import { lonNear } from '@/lib/geo/box';
