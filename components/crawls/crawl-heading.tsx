@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { NameDialog } from '@/components/ui/name-dialog';
 import { Text } from '@/components/ui/text';
 import { COLOR, SPACE } from '@/constants/tokens';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { Crawl } from '@/lib/crawls/crawl';
 
@@ -13,10 +15,12 @@ export function CrawlHeading({ crawl: { id, name } }: { crawl: Crawl }): ReactEl
   const { crawls } = useRuntime();
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const close = (): void => setDialog(null);
+  const showCrawlList = (): void => crawls.open(null);
+  useBackButton(showCrawlList, useIsFocused());
 
   return (
     <View style={styles.heading}>
-      <IconButton icon="arrow-left" label="All crawls" onPress={() => crawls.open(null)} />
+      <IconButton icon="arrow-left" label="All crawls" onPress={showCrawlList} />
       <Text variant="strong" role="heading" numberOfLines={3} style={styles.name}>
         {name}
       </Text>
