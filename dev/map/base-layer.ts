@@ -22,7 +22,7 @@ const fromFolder =
   async (address) => {
     const uri = `${folder}/${address}`;
     const [bytes, mark] = await Promise.all([readTileFile(uri), readTileFile(uri + ENLARGED_MARK)]);
-    return bytes ? { image: new Blob([bytes]), state: mark ? 'enlarged' : 'saved' } : null;
+    return bytes ? { bytes, state: mark ? 'enlarged' : 'saved' } : null;
   };
 
 const fromNetwork =
@@ -30,7 +30,7 @@ const fromNetwork =
   (address) =>
     fetch(`${url}/${address}`, { signal: AbortSignal.timeout(5 * GOOGLE_RELOAD_MS) })
       .then(async ({ status, body }) =>
-        status === 200 ? { image: await new Response(body).blob(), state: 'live' as const } : null,
+        status === 200 ? { bytes: await new Response(body).bytes(), state: 'live' as const } : null,
       )
       .catch(() => null);
 

@@ -1,62 +1,87 @@
-import { divIcon, marker as createMarker, type DivIcon, type Map as LeafletMap, type Marker } from 'leaflet';
+import { DomEvent, type Map as LeafletMap } from 'leaflet';
 
+import type { Position } from '@/lib/geo/sphere';
 import { lookKey, markerArt } from '@/lib/map/marker-art';
 import type { MapMarker, MarkerLook, TravellerMark } from '@/lib/map/scene';
 
 import { toLatLng } from './coordinates';
 import { createReconciler } from './reconciler';
 
-function iconOf(look: MarkerLook): DivIcon {
-  const { svg, width, height, anchor } = markerArt(look);
-  return divIcon({
-    html: svg,
-    className: '',
-    iconSize: [width, height],
-    iconAnchor: [anchor.x * width, anchor.y * height],
+// Markers are plain elements in Leaflet's marker pane. Leaflet's own Marker parses its SVG each time and takes a
+// compositor layer, which makes replacing a screenful of them slow.
+
+const templatesByLook = new Map<string, HTMLElement>();
+
+function createTemplate(look: MarkerLook): HTMLElement {
+  const { svg, width, height, anchor, layer } = markerArt(look);
+  const template = document.createElement('div');
+  template.className = 'marker leaflet-zoom-hide';
+  template.innerHTML = svg;
+  Object.assign(template.style, {
+    width: `${width}px`,
+    height: `${height}px`,
+    marginLeft: `${-anchor.x * width}px`,
+    marginTop: `${-anchor.y * height}px`,
+    zIndex: layer,
   });
+  return template;
 }
 
-function place(
-  map: LeafletMap,
-  mark: MapMarker | TravellerMark,
-  label: string,
-  interactive: boolean,
-): Marker {
-  const zIndexOffset = markerArt(mark.look).layer * 10_000;
-  const options = {
-    icon: iconOf(mark.look),
-    zIndexOffset,
-    interactive,
-    keyboard: interactive,
-    autoPanOnFocus: false,
-  };
-  const drawn = createMarker(toLatLng(mark), options).addTo(map);
-  const element = drawn.getElement();
-  element?.setAttribute('role', interactive ? 'button' : 'img');
-  element?.setAttribute('aria-label', label);
-  element?.setAttribute(interactive ? 'data-marker' : 'data-traveller', lookKey(mark.look));
-  return drawn;
+function positionElement(map: LeafletMap, element: HTMLElement, position: Position): void {
+  const { x, y } = map.latLngToLayerPoint(toLatLng(position));
+  element.style.left = `${x}px`;
+  element.style.top = `${y}px`;
+}
+
+function addElement(map: LeafletMap, look: MarkerLook): HTMLElement {
+  const template = templatesByLook.get(lookKey(look)) ?? createTemplate(look);
+  templatesByLook.set(lookKey(look), template);
+  return map.getPanes().markerPane.appendChild(template.cloneNode(true) as HTMLElement);
 }
 
 export function createMarkerView(
   map: LeafletMap,
   onPress: (marker: MapMarker) => void,
 ): (markers: readonly MapMarker[]) => void {
-  return createReconciler((marker) =>
-    place(map, marker, marker.label, true).on('click keypress', () => onPress(marker)),
+  const markersByElement = new Map<HTMLElement, MapMarker>();
+  map.on('zoom viewreset', () =>
+    markersByElement.forEach((marker, element) => positionElement(map, element, marker)),
   );
+
+  return createReconciler((marker) => {
+    const element = addElement(map, marker.look);
+    Object.assign(element, { role: 'button', ariaLabel: marker.label, tabIndex: 0 });
+    element.dataset.marker = lookKey(marker.look);
+    element.onclick = element.onkeypress = (event: Event): void => {
+      DomEvent.stopPropagation(event);
+      onPress(marker);
+    };
+    positionElement(map, element, marker);
+    markersByElement.set(element, marker);
+    return {
+      remove() {
+        markersByElement.delete(element);
+        element.remove();
+      },
+    };
+  });
 }
 
 export function createTravellerView(map: LeafletMap): (traveller: TravellerMark | null) => void {
-  let drawn: Marker | undefined;
+  let shown: { element: HTMLElement; traveller: TravellerMark } | null = null;
+  map.on('zoom viewreset', () => shown && positionElement(map, shown.element, shown.traveller));
+
   return (traveller) => {
-    if (!traveller || drawn?.getElement()?.dataset.traveller !== lookKey(traveller.look)) {
-      drawn?.remove();
-      drawn = undefined;
+    if (shown && (!traveller || lookKey(traveller.look) !== lookKey(shown.traveller.look))) {
+      shown.element.remove();
+      shown = null;
     }
     if (!traveller) return;
-    drawn ??= place(map, traveller, 'You', false);
-    drawn.setLatLng(toLatLng(traveller));
-    drawn.getElement()?.querySelector('svg')?.style.setProperty('rotate', `${traveller.rotationDeg}deg`);
+    const element = shown?.element ?? addElement(map, traveller.look);
+    Object.assign(element, { role: 'img', ariaLabel: 'You' });
+    element.dataset.traveller = lookKey(traveller.look);
+    element.querySelector('svg')?.style.setProperty('rotate', `${traveller.rotationDeg}deg`);
+    positionElement(map, element, traveller);
+    shown = { element, traveller };
   };
 }

@@ -5,7 +5,7 @@ import { coalesce } from '@/lib/async/coalesce';
 import { tileLevel } from '@/lib/tiles/grid';
 
 interface Picture {
-  image: Blob;
+  bytes: Uint8Array;
   /** `live` is for Google's stand-in, whose tiles are never saved. */
   state: 'saved' | 'enlarged' | 'live';
 }
@@ -41,13 +41,12 @@ export class PictureLayer extends GridLayer {
 
     const paint = coalesce(async () => {
       const picture = await this.read(address);
-      const version = `${picture?.state} ${picture?.image.size}`;
+      const version = `${picture?.state} ${picture?.bytes.length}`;
       if (version === painted) return;
       painted = version;
-      const url = picture && URL.createObjectURL(picture.image);
-      if (url) tile.src = url;
-      const [decoding] = await Promise.allSettled(url ? [tile.decode()] : []);
-      if (url) URL.revokeObjectURL(url);
+      // A blob URL would cost several round trips to the browser process for each tile.
+      if (picture) tile.src = `data:application/octet-stream;base64,${picture.bytes.toBase64()}`;
+      const [decoding] = await Promise.allSettled(picture ? [tile.decode()] : []);
 
       const isDrawn = picture && decoding?.status === 'fulfilled';
       if (!isDrawn) tile.removeAttribute('src');

@@ -26,6 +26,19 @@
   visibility: hidden;
 }
 
+.marker {
+  position: absolute;
+  cursor: pointer;
+  user-select: none;
+}
+.marker svg {
+  display: block;
+  overflow: visible;
+}
+.marker[data-traveller] {
+  pointer-events: none;
+}
+
 .waiting {
   margin: auto;
   padding: 32px;

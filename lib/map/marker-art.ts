@@ -70,7 +70,7 @@ function clusterArt(count: string, categories: readonly Category[]): MarkerArt {
   const arc = round / fills.length - (fills.length > 1 ? 1.5 : 0);
   const ring = fills.map(
     (fill, index) =>
-      `<circle r="${radius}" fill="none" stroke="${fill}" stroke-width="5" stroke-dasharray="${arc} ${round}" transform="rotate(${(360 * index) / fills.length - 90})"/>`,
+      `<circle r="${radius}" fill="none" stroke="${fill}" stroke-width="5" stroke-dasharray="${arc} ${round - arc}" stroke-dashoffset="${round * (0.25 - index / fills.length)}"/>`,
   );
   const size = count.length > 3 ? 9.5 : count.length > 2 ? 12 : 14;
   const shapes = [

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { distanceM } from '@/lib/geo/sphere';
 import { createPointPicker } from '@/lib/tracks/rules';
