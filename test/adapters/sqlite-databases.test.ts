@@ -37,6 +37,12 @@ test('binds values by position and by name', async () => {
   expect(rows).toEqual([{ name: "Bill's" }]);
 });
 
+test('a failed statement rejects with its own error, not that of finalizing it', async () => {
+  const insertion = open('failing.db').withSql((sql) => sql.run('INSERT INTO pubs VALUES (json(?))', ['{']));
+
+  await expect(insertion).rejects.toMatchObject({ message: 'malformed JSON' });
+});
+
 test('removing a file takes its side files too', async () => {
   for (const suffix of ['', '-wal', '-shm'])
     writeFileSync(join(folder, `killed.db${suffix}`), 'left by a kill');

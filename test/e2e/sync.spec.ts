@@ -9,7 +9,7 @@ test('check 1: a fresh install shows the traveller, then a data version and poin
 }) => {
   await app.install();
   await app.passFirstRun();
-  await expect(app.markers('traveller')).toBeInViewport();
+  await expect(page.locator('[data-traveller]')).toBeInViewport();
 
   await app.openTab('Settings');
   await expect(page.getByTestId('point-data')).toContainText(SYNCED, { timeout: 60_000, useInnerText: true });

@@ -25,6 +25,11 @@ export function nodeDatabases(directory?: string, around = (call, _about) => cal
         exec: wrap((source) => void db.exec(source)),
         run: wrap((source, params) => db.prepare(source).run(params)),
         all: wrap((source, params) => db.prepare(source).all(params)),
+        // For the expo-sqlite mock, whose statements have one method for both kinds of SQL.
+        execute: wrap((source, params) => {
+          const statement = db.prepare(source);
+          return statement.reader ? { rows: statement.all(params) } : statement.run(params);
+        }),
         close: async () => void db.close(),
       };
     },

@@ -16,16 +16,33 @@ function convertParams(params) {
   return Object.fromEntries(Object.entries(params).map(([name, value]) => [name, convertValue(value)]));
 }
 
+/** As in expo-sqlite, `finalizeAsync` rejects after a failed execution. */
+function createStatement(connection, source) {
+  let hasFailed = false;
+  return {
+    async executeAsync(params) {
+      const { changes, rows } = await connection.execute(source, convertParams(params)).catch((error) => {
+        hasFailed = true;
+        throw error;
+      });
+      return { changes, getAllAsync: async () => rows };
+    },
+    async finalizeAsync() {
+      if (hasFailed) throw new Error('Error finalizing statement');
+    },
+  };
+}
+
 /** expo-sqlite on real files. As on a phone, a delete takes only the file named, and rejects if it is missing. */
 export const expoSqlite = {
   defaultDatabaseDirectory: databaseDirectory,
   openDatabaseAsync: jest.fn(async (name) => {
-    const { exec, run, all, close } = await nodeDatabases(databaseDirectory).open(name);
+    const connection = await nodeDatabases(databaseDirectory).open(name);
     return {
-      execAsync: exec,
-      runAsync: (source, params) => run(source, convertParams(params)),
-      getAllAsync: (source, params) => all(source, convertParams(params)),
-      closeAsync: close,
+      execAsync: connection.exec,
+      prepareAsync: async (source) => createStatement(connection, source),
+      getAllAsync: connection.all,
+      closeAsync: connection.close,
     };
   }),
   deleteDatabaseAsync: (name) => unlink(join(databaseDirectory, name)),
