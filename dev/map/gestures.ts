@@ -3,6 +3,8 @@ import type { Map as LeafletMap } from 'leaflet';
 import { wrapDegrees } from '@/lib/geo/sphere';
 import type { MapSurfaceProps } from '@/lib/map/scene';
 
+import { findMarkerElement } from './markers';
+
 const LONG_PRESS_MS = 500;
 
 /** Taps, drags and long presses. Leaflet has no long press of its own for a mouse. */
@@ -30,5 +32,7 @@ export function listenForGestures(map: LeafletMap, listeners: () => MapSurfacePr
     release();
     listeners().onDrag();
   });
-  map.on('click', () => held || listeners().onPress());
+  map.on('click', ({ originalEvent }) => {
+    if (!held && !findMarkerElement(originalEvent)) listeners().onPress();
+  });
 }

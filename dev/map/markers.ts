@@ -1,4 +1,4 @@
-import { DomEvent, type Map as LeafletMap } from 'leaflet';
+import type { Map as LeafletMap } from 'leaflet';
 
 import type { Position } from '@/lib/geo/sphere';
 import { lookKey, markerArt } from '@/lib/map/marker-art';
@@ -39,6 +39,10 @@ function addElement(map: LeafletMap, look: MarkerLook): HTMLElement {
   return map.getPanes().markerPane.appendChild(template.cloneNode(true) as HTMLElement);
 }
 
+export function findMarkerElement(event: Event): HTMLElement | null {
+  return (event.target as Element).closest('[data-marker]');
+}
+
 export function createMarkerView(
   map: LeafletMap,
   onPress: (marker: MapMarker) => void,
@@ -48,14 +52,18 @@ export function createMarkerView(
     markersByElement.forEach((marker, element) => positionElement(map, element, marker)),
   );
 
+  function handlePress({ originalEvent }: { originalEvent: Event }): void {
+    const element = findMarkerElement(originalEvent);
+    const marker = element && markersByElement.get(element);
+    if (marker) onPress(marker);
+  }
+  // Unlike a DOM listener, Leaflet ignores the click that ends a drag.
+  map.on({ click: handlePress, keypress: handlePress });
+
   return createReconciler((marker) => {
     const element = addElement(map, marker.look);
     Object.assign(element, { role: 'button', ariaLabel: marker.label, tabIndex: 0 });
     element.dataset.marker = lookKey(marker.look);
-    element.onclick = element.onkeypress = (event: Event): void => {
-      DomEvent.stopPropagation(event);
-      onPress(marker);
-    };
     positionElement(map, element, marker);
     markersByElement.set(element, marker);
     return {

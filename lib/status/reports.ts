@@ -61,7 +61,7 @@ export function gpsReport(accuracyM: Fix['accuracyM'] | undefined): LightReport 
   return {
     ...report,
     caption: `GPS ${within}`,
-    meaning: `Your position is accurate to ${within}. Up to ${GOOD_ACCURACY_M}\u00a0m is good, and over ${WEAK_ACCURACY_M}\u00a0m is poor.`,
+    meaning: `Your position is accurate to ${within.replace(' ', '\u00a0')}. Up to ${GOOD_ACCURACY_M}\u00a0m is good, and over ${WEAK_ACCURACY_M}\u00a0m is poor.`,
   };
 }
 

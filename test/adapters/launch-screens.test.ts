@@ -1,8 +1,8 @@
 import './support/mock-native-modules';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fetch } from 'expo/fetch';
-import { StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 
 import { emitMapEvent, findNativeViews, getNativeMapProps } from './support/native-map';
 import { enterText, launchToMapScreen, POINTS_URL, pressElement, resetDevice } from './support/release-app';
@@ -94,6 +94,19 @@ describe('after the first run', () => {
     await openTab('Crawl');
     expect(await screen.findByTestId('crawl-stop')).toHaveTextContent(/Royal Hotel/);
   });
+
+  if (Platform.OS === 'android') {
+    test('the Back button goes from an open crawl to the crawl list', async () => {
+      await pressElement(screen.getByTestId('nearest-pub'));
+      await pressElement(await screen.findByRole('button', { name: 'Add to crawl' }));
+      await pressElement(screen.getByTestId('point-close'));
+      await openTab('Crawl');
+
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByTestId('crawl-row')).toBeOnTheScreen();
+    });
+  }
 
   test.each([
     ['Saved', 'Nothing saved yet'],

@@ -39,6 +39,17 @@ test('a cluster opens on a tap', async ({ app }) => {
   for (const marker of await app.markers('tag_pub').all()) await expect(marker).toBeInViewport();
 });
 
+test('a drag that starts on a marker does not open it', async ({ app, page, simulator }) => {
+  await app.markers('cluster_3').hover();
+  await page.mouse.down();
+  await page.mouse.move(120, 500, { steps: 4 });
+  await page.mouse.up();
+  await simulator.advance(1);
+
+  await expect(page.getByTestId('recentre')).toHaveAccessibleName('Recentre on you');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('each of the points on one spot can be reached', async ({ app, page }) => {
   for (const name of ['Roadhouse Bar', 'Roadhouse Pumps', 'Roadhouse Camp']) {
     await app.markers('cluster_3').click();
