@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 
 const modalCountStore = createStore<number>(() => 0);
 
-/** The number of mounted modal screens and sheets. */
+/** The number of mounted dialogs, modal screens and modal sheets. */
 export function useModalCount(): number {
   return useStore(modalCountStore);
 }

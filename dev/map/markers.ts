@@ -76,20 +76,20 @@ export function createMarkerView(
 }
 
 export function createTravellerView(map: LeafletMap): (traveller: TravellerMark | null) => void {
-  let shown: { element: HTMLElement; traveller: TravellerMark } | null = null;
-  map.on('zoom viewreset', () => shown && positionElement(map, shown.element, shown.traveller));
+  let current: { element: HTMLElement; traveller: TravellerMark } | null = null;
+  map.on('zoom viewreset', () => current && positionElement(map, current.element, current.traveller));
 
   return (traveller) => {
-    if (shown && (!traveller || lookKey(traveller.look) !== lookKey(shown.traveller.look))) {
-      shown.element.remove();
-      shown = null;
+    if (current && (!traveller || lookKey(traveller.look) !== lookKey(current.traveller.look))) {
+      current.element.remove();
+      current = null;
     }
     if (!traveller) return;
-    const element = shown?.element ?? addElement(map, traveller.look);
+    const element = current?.element ?? addElement(map, traveller.look);
     Object.assign(element, { role: 'img', ariaLabel: 'You' });
     element.dataset.traveller = lookKey(traveller.look);
     element.querySelector('svg')?.style.setProperty('rotate', `${traveller.rotationDeg}deg`);
     positionElement(map, element, traveller);
-    shown = { element, traveller };
+    current = { element, traveller };
   };
 }

@@ -3,7 +3,7 @@ import type { DatabaseFiles } from '@/lib/db/database';
 
 import type { Activity } from '../simulator/activity';
 
-/** A file access costs far more in a browser than on a phone, above all in a private window, so make fewer. */
+/** 32 KiB pages and a 128 MiB cache reduce the number of OPFS calls, which are slow in a private window. */
 const BROWSER_PRAGMAS = 'PRAGMA page_size = 32768; PRAGMA cache_size = -131072;';
 
 /** Wraps expo-sqlite for a browser, and reports each call to the simulator's `activity`. */
