@@ -14,7 +14,7 @@ const SHOWN_FOR_MS = 45 * SECOND;
 
 interface AlertsState {
   /** The alert just raised, which the map shows too. */
-  recent: { title: string; body: string; place: Place } | null;
+  recent: { title: string; place: Place } | null;
 }
 
 export interface AlertsStore extends StoreApi<AlertsState> {
@@ -68,7 +68,7 @@ export function createAlertsStore(core: Core): AlertsStore {
       const { title, body } = alertText(place, others.length, fix);
       stopShowing?.();
       stopShowing = clock.after(SHOWN_FOR_MS, dismiss);
-      store.setState({ recent: visibility.isVisible() ? { title, body, place } : null });
+      store.setState({ recent: visibility.isVisible() ? { title, place } : null });
       await notify(title, body);
     }
 

@@ -39,6 +39,12 @@ test('driving at a pub from 8 km raises one alert at about 5 km, and no repeat',
   expect(await simulator.alerts()).toEqual([]);
 });
 
+test('the alert on the map shows the distance from the latest fix', async ({ page, simulator }) => {
+  await approach(simulator, 5.2, 4.5);
+
+  await expect(page.getByTestId('pub-alert')).toContainText('4.6 km north, ahead');
+});
+
 test('with alerts off the same drive raises nothing', async ({ app, page, simulator }) => {
   await app.openTab('Settings');
   await page.getByRole('switch', { name: 'Pub alert' }).click();
