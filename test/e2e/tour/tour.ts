@@ -6,6 +6,8 @@ import { start as START } from '@/dev/sample/drives.json';
 export const TOUR_TIMEOUT_MS = 600_000;
 
 const PHOTO_PATH = join(__dirname, '../../../assets/styles/satellite.jpg');
+/** The sample has a pub and a fuel stop at these coordinates. */
+const ROADHOUSE_POSITION = { lat: -32.1138, lon: 138.2496 };
 const LONG_NAME = 'Sunset lookout above the old Ghan railway, north of the pass';
 
 /** Resolves when no dialog has moved or changed opacity for 5 consecutive frames. */
@@ -68,6 +70,13 @@ async function visitFirstSync({ app, page, reportScreen }) {
   await app.simulator.fault('pois', 'none');
   await page.getByTestId('sync-notice').click();
   await app.hasPoints();
+}
+
+async function visitColocatedPoints({ app, page, reportScreen }) {
+  await app.simulator.view({ ...ROADHOUSE_POSITION, zoom: 15 });
+  await app.markers('cluster').click();
+  await reportScreen('colocated points', page.getByTestId('stacked-place').first());
+  await page.getByTestId('point-close').click();
 }
 
 async function visitMapDialogs({ app, page, reportScreen }) {
@@ -201,6 +210,7 @@ export async function visitEveryScreen({ app, page }, onScreen) {
   await visitFirstRun(context);
   await visitEmptyStates(context);
   await visitFirstSync(context);
+  await visitColocatedPoints(context);
   await visitMapDialogs(context);
   await visitMapStyles(context);
   await visitPointSheets(context);
